@@ -1,0 +1,5 @@
+export interface Clock {
+  getNow(): Date;
+  /** IANA name of the device's current zone. */
+  getTimeZoneId(): string;
+}

@@ -1,0 +1,5 @@
+export type Unsubscribe = () => void;
+
+export interface Subscribable<Value> {
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+}
