@@ -1,3 +1,4 @@
+export * from './clockMarks';
 export * from './instant';
 export * from './localDate';
 export * from './timeZone';

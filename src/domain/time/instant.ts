@@ -28,6 +28,10 @@ export function getDurationMin({ start, end }: Interval): number {
   return (roundToMinute(end).getTime() - roundToMinute(start).getTime()) / MS_PER_MINUTE;
 }
 
+export function sumDurationsMin(intervals: readonly Interval[]): number {
+  return intervals.reduce((totalMin, interval) => totalMin + getDurationMin(interval), 0);
+}
+
 /** Minutes from the clock's minute to the displayed minute of `instant`; 0 or less once reached. */
 export function getMinutesUntil(instant: Date, now: Date): number {
   return getDurationMin({ start: floorToMinute(now), end: instant });

@@ -43,3 +43,13 @@ export function getYear(date: LocalDate): number {
 export function isSelectableDate(date: LocalDate): boolean {
   return date >= MIN_DATE && date <= MAX_DATE;
 }
+
+/** `monthIndex` 0 is January; values outside 0 to 11 carry into the year. */
+export function createMonthStart(year: number, monthIndex: number): LocalDate {
+  return fromEpochDay(Date.UTC(year, monthIndex) / MS_PER_DAY);
+}
+
+/** The first day of the month that is `monthOffset` months after the month of `date`. */
+export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
+  return createMonthStart(getYear(date), Number(date.slice(5, 7)) - 1 + monthOffset);
+}

@@ -13,10 +13,24 @@ const SAMPLE_INTERVAL_MS = 4 * MS_PER_DAY;
 const MAX_CACHED_SAMPLE_COUNT = 512;
 const MAX_CACHED_ZONE_COUNT = 256;
 
+const FIXED_ZONE_PATTERN = /^Etc\/(?:UTC|GMT([+-]\d{1,2})?)$/;
+
+/** The offset of a zone at sea, or null for any other. IANA inverts the sign: Etc/GMT+5 is UTC-5. */
+export function getFixedOffsetMinutes(timeZoneId: string): number | null {
+  const match = FIXED_ZONE_PATTERN.exec(timeZoneId);
+  return match ? 0 - 60 * Number(match[1] ?? 0) : null;
+}
+
+function readOffsetMinutes(timeZoneId: string, instant: Date): number {
+  // Where Intl rejects Etc/GMT+10, `tzOffset` parses the name itself and gets the sign wrong.
+  return getFixedOffsetMinutes(timeZoneId) ?? tzOffset(timeZoneId, instant);
+}
+
 const getOffsetSampler = memoize(
   (timeZoneId: string) =>
     memoize(
-      (sampleIndex: number) => tzOffset(timeZoneId, new Date(sampleIndex * SAMPLE_INTERVAL_MS)),
+      (sampleIndex: number) =>
+        readOffsetMinutes(timeZoneId, new Date(sampleIndex * SAMPLE_INTERVAL_MS)),
       MAX_CACHED_SAMPLE_COUNT,
     ),
   MAX_CACHED_ZONE_COUNT,
@@ -27,11 +41,13 @@ export function getUtcOffsetMinutes(timeZoneId: string, instant: Date): number {
   const getSample = getOffsetSampler(timeZoneId);
   const sampleIndex = Math.floor(instant.getTime() / SAMPLE_INTERVAL_MS);
   const offsetMin = getSample(sampleIndex);
-  return offsetMin === getSample(sampleIndex + 1) ? offsetMin : tzOffset(timeZoneId, instant);
+  return offsetMin === getSample(sampleIndex + 1)
+    ? offsetMin
+    : readOffsetMinutes(timeZoneId, instant);
 }
 
 export function isTimeZoneSupported(timeZoneId: string): boolean {
-  return !Number.isNaN(tzOffset(timeZoneId, new Date(0)));
+  return !Number.isNaN(getOffsetSampler(timeZoneId)(0));
 }
 
 function getWallClockMs(timeZoneId: string, instant: Date): number {

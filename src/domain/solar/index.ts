@@ -1,0 +1,10 @@
+export * from './dayLength';
+export * from './daySearch';
+export * from './daySolar';
+export * from './events';
+export * from './goldenHour';
+export * from './lightPhases';
+export * from './seasons';
+export * from './sunPosition';
+export { findDayIndexAt, findDayIndexOn } from './transits';
+export * from './yearLight';
