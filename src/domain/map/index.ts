@@ -1,0 +1,4 @@
+export * from './cityLabels';
+export * from './mercator';
+export * from './viewport';
+export * from './worldOutline';
