@@ -1,0 +1,17 @@
+export const almanac = {
+  time: 'Time',
+  moment: 'Time of day',
+  shortcut: 'Jump to',
+  shortcuts: { now: 'Now', sunrise: 'Sunrise', solarNoon: 'Noon', sunset: 'Sunset' },
+  elevationSummary: 'The sun’s elevation through the day',
+  yearSummary: 'Daylight and twilight on each day of %{year}',
+  sinceDayBefore: 'since the day before',
+  unchanged: 'No change',
+  sunAt: 'Sun at %{angle}',
+  twilight: 'Golden hour and twilight',
+  tooBright: 'Never this dark',
+  tooDark: 'Never this light',
+  seasons: 'Seasons ahead',
+  later: '%{duration} later',
+  sameDay: 'This day',
+};
