@@ -1,0 +1,75 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook, RADII, TOUCH_SIZE, useTheme } from '@/theme';
+
+const THUMB_SIZE = 26;
+const TRACK_HEIGHT = 6;
+
+interface AppSliderProps {
+  /** `label` and `valueText` are for screen readers. */
+  label: string;
+  valueText: string;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  onChange: (value: number) => void;
+}
+
+/** The system slider over a track that is filled between 0 and `value`. */
+export function AppSlider({
+  label,
+  valueText,
+  value,
+  min,
+  max,
+  step,
+  onChange,
+}: AppSliderProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const toPercent = (length: number): `${number}%` => `${(100 * length) / (max - min)}%`;
+
+  return (
+    <View>
+      <View style={styles.track}>
+        <View
+          style={[
+            styles.fill,
+            { left: toPercent(Math.min(value, 0) - min), width: toPercent(Math.abs(value)) },
+          ]}
+        />
+      </View>
+      <Slider
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        thumbSize={THUMB_SIZE}
+        thumbTintColor={colors.primary}
+        minimumTrackTintColor="transparent"
+        maximumTrackTintColor="transparent"
+        onValueChange={onChange}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  track: {
+    position: 'absolute',
+    top: (TOUCH_SIZE - TRACK_HEIGHT) / 2,
+    left: THUMB_SIZE / 2,
+    right: THUMB_SIZE / 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.track,
+  },
+  fill: { height: TRACK_HEIGHT, borderRadius: RADII.pill, backgroundColor: colors.primary },
+  slider: { height: TOUCH_SIZE },
+}));
