@@ -1,0 +1,76 @@
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+
+import { SkyScreen, StorageBanner } from '@/components';
+import { computeGoldenHour, type DayPeriod, type GoldenHour } from '@/domain/solar';
+import { type SelectionProps, useIsUpcoming, useSelection, useShowDate } from '@/hooks';
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { DirectionCard } from './DirectionCard';
+import { GoldenHero } from './GoldenHero';
+import { NextWindows } from './NextWindows';
+import { NoGoldenCard } from './NoGoldenCard';
+import { ReminderCard } from './ReminderCard';
+import { WindowCard } from './WindowCard';
+
+/** The only period to show when the day does not have two separate windows. */
+function findSolePeriod({ morning, evening, isMerged }: GoldenHour): DayPeriod | null {
+  if (isMerged || !evening) return 'morning';
+  return morning ? null : 'evening';
+}
+
+function GoldenHourContent({
+  selection,
+  initialPeriod,
+}: SelectionProps & { initialPeriod?: DayPeriod }): ReactElement {
+  const { place, day, isToday } = selection;
+  const { scrollRef, showDate } = useShowDate();
+  const goldenHour = useMemo(() => computeGoldenHour(place, day), [place, day]);
+
+  const isMorningAhead = useIsUpcoming(goldenHour.morning?.end);
+  const isEveningAhead = useIsUpcoming(goldenHour.evening?.end);
+  const isMorningNext = isToday && (isMorningAhead || !isEveningAhead);
+  const [chosenPeriod, setChosenPeriod] = useState(
+    initialPeriod ?? (isMorningNext ? 'morning' : 'evening'),
+  );
+  const solePeriod = findSolePeriod(goldenHour);
+  const period = solePeriod ?? chosenPeriod;
+  const goldenWindow = goldenHour[period];
+  const periodProps = { selection, goldenHour, period };
+
+  return (
+    <SkyScreen
+      sky="golden"
+      screenKind="stack"
+      scrollRef={scrollRef}
+      hero={
+        <GoldenHero {...periodProps} onPeriodChange={solePeriod ? undefined : setChosenPeriod} />
+      }
+    >
+      {goldenWindow ? (
+        <WindowCard selection={selection} goldenWindow={goldenWindow} />
+      ) : (
+        <NoGoldenCard selection={selection} onSelect={showDate} />
+      )}
+      <StorageBanner />
+      <ReminderCard {...periodProps} />
+      {goldenWindow && <DirectionCard selection={selection} goldenWindow={goldenWindow} />}
+      {goldenWindow && <NextWindows {...periodProps} onSelect={showDate} />}
+    </SkyScreen>
+  );
+}
+
+export function GoldenHourScreen({
+  route,
+  navigation,
+}: RootScreenProps<'GoldenHour'>): ReactElement | null {
+  const selection = useSelection();
+
+  // Revoking the location permission can remove the only place while this screen is open.
+  useEffect(() => {
+    if (!selection) navigation.goBack();
+  }, [selection, navigation]);
+
+  return (
+    selection && <GoldenHourContent selection={selection} initialPeriod={route.params.period} />
+  );
+}

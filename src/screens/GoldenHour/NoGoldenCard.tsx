@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { AppText, Button, Card, ElevationChart } from '@/components';
+import { findCurrentGoldenWindow } from '@/domain/solar';
+import { isSelectableDate, type LocalDate } from '@/domain/time';
+import type { SelectionProps } from '@/hooks';
+import { formatNoGoldenReason, formatUpcomingDate, getDisplayedDate, translate } from '@/locales';
+
+interface NoGoldenCardProps extends SelectionProps {
+  onSelect: (date: LocalDate) => void;
+}
+
+export function NoGoldenCard({ selection, onSelect }: NoGoldenCardProps): ReactElement {
+  const { place, day } = selection;
+  const returnDate = getDisplayedDate(
+    place.timeZoneId,
+    findCurrentGoldenWindow(place, day.end).start,
+  );
+
+  return (
+    <Card>
+      <ElevationChart selection={selection} />
+      <AppText color="textMuted">{formatNoGoldenReason(day)}</AppText>
+      {isSelectableDate(returnDate) && (
+        <Button
+          variant="secondary"
+          label={translate('golden.showDate', { date: formatUpcomingDate(returnDate, day.date) })}
+          onPress={() => onSelect(returnDate)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column, ControlText, Row, SelectionBar, StorageBanner, TimeText } from '@/components';
+import type { SelectionProps } from '@/hooks';
+import { formatAdjacentWeekday, formatTime, joinDetails, translate } from '@/locales';
+import { type SkyName, SPACING } from '@/theme';
+
+import { Countdown, DayLength } from './Countdown';
+import { SkyNotices } from './SkyNotices';
+import { Stars } from './Stars';
+import { TodayDial } from './TodayDial';
+
+function HorizonTime({
+  selection: { day, clockFormat },
+  eventType,
+}: SelectionProps & { eventType: 'sunrise' | 'sunset' }): ReactElement {
+  const instant = day.events[eventType];
+  const align = eventType === 'sunset' ? 'right' : undefined;
+  const weekday = formatAdjacentWeekday(clockFormat.timeZoneId, instant, day.date, 'shortWeekday');
+
+  return (
+    <Column accessible testID={`${eventType}-time`}>
+      <ControlText variant="captionMedium" color="onSky" align={align}>
+        {joinDetails(translate(`events.${eventType}.name`), weekday)}
+      </ControlText>
+      <TimeText color="onSky" align={align} style={styles.horizonTime}>
+        {formatTime(instant, clockFormat)}
+      </TimeText>
+    </Column>
+  );
+}
+
+export function TodayHero({ selection, sky }: SelectionProps & { sky: SkyName }): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const dialSize = Math.round(Math.min(width * 0.8, height * 0.4));
+  // Sunrise and sunset sit in the corners that the round dial leaves free.
+  const cornerOverlap = dialSize * 0.11;
+
+  return (
+    <Column gap="md" style={styles.hero}>
+      <SelectionBar selection={selection} tone="sky" tab="Today" />
+      <StorageBanner />
+      <SkyNotices selection={selection} />
+      <Column>
+        {(sky === 'twilight' || sky === 'night') && <Stars />}
+        <TodayDial selection={selection} size={dialSize} />
+        <Row style={[styles.horizonTimes, { marginTop: -cornerOverlap }]}>
+          <HorizonTime selection={selection} eventType="sunrise" />
+          <HorizonTime selection={selection} eventType="sunset" />
+        </Row>
+      </Column>
+      {selection.isToday ? (
+        <Countdown selection={selection} />
+      ) : (
+        <DayLength selection={selection} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  horizonTimes: {
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  horizonTime: { fontSize: 24 },
+});
