@@ -1,0 +1,129 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  Card,
+  ControlText,
+  DateSheet,
+  IconBadge,
+  LinkRow,
+  playSelectionHaptic,
+  Row,
+  SegmentedControl,
+  Touchable,
+} from '@/components';
+import { EVERY_DAY, hasWeekday, listWeekdays, ONCE, toggleWeekday } from '@/domain/alarms';
+import { useServices } from '@/hooks';
+import { formatDay, formatRepeatDays, formatWeekday, translate } from '@/locales';
+import { createStyleHook, RADII, SPACING } from '@/theme';
+
+import { useAlarmField, useFormLocation } from './useAlarmField';
+
+const SCHEDULES = ['repeating', 'once'] as const;
+
+function WeekdayPicker({
+  repeatDays,
+  onChange,
+}: {
+  repeatDays: number;
+  onChange: (repeatDays: number) => void;
+}): ReactElement {
+  const styles = useStyles();
+  const firstWeekday = useServices().systemSettings.getFirstWeekday();
+
+  return (
+    <>
+      <Row style={styles.weekdays}>
+        {listWeekdays(firstWeekday).map((weekday) => {
+          const isSelected = hasWeekday(repeatDays, weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={formatWeekday(weekday, 'weekday')}
+              style={styles.weekday}
+              onPress={() => {
+                playSelectionHaptic();
+                onChange(toggleWeekday(repeatDays, weekday));
+              }}
+            >
+              <View style={[styles.circle, isSelected && styles.selectedCircle]}>
+                <ControlText variant="subheadStrong" color={isSelected ? 'onPrimary' : 'textMuted'}>
+                  {formatWeekday(weekday, 'narrowWeekday')}
+                </ControlText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </Row>
+      <AppText variant="captionMedium" color="textMuted" align="center">
+        {formatRepeatDays(repeatDays, firstWeekday)}
+      </AppText>
+    </>
+  );
+}
+
+function TargetDateField(): ReactElement {
+  const { field, fieldState } = useAlarmField('targetDate');
+  const { today } = useFormLocation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <LinkRow
+        leading={<IconBadge icon="calendar" />}
+        title={translate('alarmEditor.date')}
+        value={field.value ? formatDay(field.value, today) : translate('alarmEditor.nextTime')}
+        error={fieldState.error?.message}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <DateSheet
+          date={field.value ?? today}
+          today={today}
+          onSelect={field.onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function RepeatField(): ReactElement {
+  const styles = useStyles();
+  const { field } = useAlarmField('repeatDays');
+  const schedule = field.value === ONCE ? 'once' : 'repeating';
+
+  return (
+    <Card style={styles.card}>
+      <SegmentedControl
+        label={translate('alarmEditor.repeat')}
+        values={SCHEDULES}
+        selectedValue={schedule}
+        getLabel={(value) => translate(`alarmEditor.schedules.${value}`)}
+        onChange={(value) => field.onChange(value === 'once' ? ONCE : EVERY_DAY)}
+      />
+      {schedule === 'once' ? (
+        <TargetDateField />
+      ) : (
+        <WeekdayPicker repeatDays={field.value} onChange={field.onChange} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  weekdays: { marginHorizontal: -2, marginTop: SPACING.xs },
+  weekday: { flex: 1, paddingHorizontal: 2 },
+  circle: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selectedCircle: { backgroundColor: colors.primary },
+}));
