@@ -1,0 +1,96 @@
+import { type ReactElement, useMemo } from 'react';
+import { type AccessibilityProps, StyleSheet } from 'react-native';
+
+import {
+  AppText,
+  Card,
+  Column,
+  ControlText,
+  Icon,
+  LightBar,
+  Row,
+  TimeText,
+  Touchable,
+} from '@/components';
+import type { Place } from '@/domain/places';
+import { computeDaySolar } from '@/domain/solar';
+import { useAppState, useClockFormat, useLightPhase, useNow, useToday } from '@/hooks';
+import {
+  type ClockFormat,
+  formatClock,
+  formatPolarState,
+  formatSunTimes,
+  formatTime,
+  joinDetails,
+} from '@/locales';
+import { selectActivePlace } from '@/store';
+import { PHASE_SKIES, SPACING } from '@/theme';
+
+function LocalClock({ clockFormat }: { clockFormat: ClockFormat }): ReactElement {
+  return (
+    <TimeText color="onSky" style={styles.clock}>
+      {formatClock(useNow(), clockFormat)}
+    </TimeText>
+  );
+}
+
+interface PlaceCardProps extends AccessibilityProps {
+  place: Place;
+  details: string;
+  onOpen: (place: Place) => void;
+}
+
+/** A place under its own current sky. */
+export function PlaceCard({
+  place,
+  details,
+  onOpen,
+  ...accessibilityProps
+}: PlaceCardProps): ReactElement {
+  const clockFormat = useClockFormat(place.timeZoneId);
+  const today = useToday(place.timeZoneId);
+  const phase = useLightPhase(place);
+  const isSelected = useAppState((state) => selectActivePlace(state)?.id === place.id);
+  const day = useMemo(() => computeDaySolar(place, today), [place, today]);
+
+  return (
+    <Touchable aria-selected={isSelected} onPress={() => onOpen(place)} {...accessibilityProps}>
+      <Card sky={PHASE_SKIES[phase]}>
+        <Column>
+          <Row gap="sm">
+            <Row isFlexible gap="sm">
+              {place.isCurrent && <Icon name="navigate" size={16} color="onSky" />}
+              <AppText variant="headline" color="onSky" numberOfLines={2} style={styles.name}>
+                {place.name}
+              </AppText>
+              {isSelected && <Icon name="checkmark-circle" size={18} color="onSky" />}
+            </Row>
+            <LocalClock clockFormat={clockFormat} />
+          </Row>
+          <AppText variant="caption" color="onSky">
+            {joinDetails(formatPolarState(day), details)}
+          </AppText>
+        </Column>
+        <Row gap="xs" aria-label={formatSunTimes(day, clockFormat)}>
+          <Icon name="arrow-up" size={14} color="onSky" />
+          <ControlText variant="subheadMedium" color="onSky" isTabular>
+            {formatTime(day.events.sunrise, clockFormat)}
+          </ControlText>
+          <Row isFlexible style={styles.bar}>
+            <LightBar day={day} />
+          </Row>
+          <Icon name="arrow-down" size={14} color="onSky" />
+          <ControlText variant="subheadMedium" color="onSky" isTabular>
+            {formatTime(day.events.sunset, clockFormat)}
+          </ControlText>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+  clock: { fontSize: 26, flexShrink: 0 },
+  bar: { marginHorizontal: SPACING.sm },
+});
