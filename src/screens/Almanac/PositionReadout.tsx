@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, ControlText, Row, TermLink, TimeText } from '@/components';
+import { computeSunPosition } from '@/domain/solar';
+import { type SelectionProps, useAppState, useIsCompact } from '@/hooks';
+import {
+  formatAdjacentWeekday,
+  formatAngle,
+  formatTime,
+  getCompassPoint,
+  joinDetails,
+  translate,
+} from '@/locales';
+
+export function PositionReadout({
+  selection: { place, day, clockFormat },
+  instant,
+}: SelectionProps & { instant: Date }): ReactElement {
+  const angleUnit = useAppState((state) => state.settings.angleUnit);
+  const valueStyle = useIsCompact() && styles.compactValue;
+  const { elevationDeg, azimuthDeg } = computeSunPosition(place, instant);
+  const weekday = formatAdjacentWeekday(place.timeZoneId, instant, day.date, 'shortWeekday');
+  const direction = translate(`compass.${getCompassPoint(azimuthDeg)}.letters`);
+
+  return (
+    <Row>
+      <Column isFlexible accessible testID="almanac-time">
+        <ControlText variant="caption" color="textMuted">
+          {joinDetails(translate('almanac.time'), weekday)}
+        </ControlText>
+        <TimeText style={valueStyle}>{formatTime(instant, clockFormat)}</TimeText>
+      </Column>
+      <Column isFlexible>
+        <TermLink term="elevation" variant="caption" color="textMuted">
+          <TimeText style={valueStyle}>{formatAngle(elevationDeg, angleUnit)}</TimeText>
+        </TermLink>
+      </Column>
+      <Column style={styles.azimuth}>
+        <TermLink term="azimuth" variant="caption" color="textMuted">
+          <TimeText
+            style={valueStyle}
+          >{`${formatAngle(azimuthDeg, angleUnit)}\u00a0${direction}`}</TimeText>
+        </TermLink>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ azimuth: { flex: 1.25 }, compactValue: { fontSize: 18 } });
