@@ -3,7 +3,6 @@ import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-
 import type { Preview } from './createPreview';
 
 const MIN_NOTCHED_HEIGHT = 700;

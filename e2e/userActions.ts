@@ -16,16 +16,18 @@ export async function fillField(page: Page, name: string, text: string) {
 }
 
 export async function dragElement(locator: Locator, deltaX: number, deltaY = 0) {
-  await locator.hover();
   const { x, y, width, height } = (await locator.boundingBox())!;
   const { mouse } = locator.page();
+  await mouse.move(x + width / 2, y + height / 2);
   await mouse.down();
   await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
   await mouse.up();
 }
 
 export async function swipeRow(page: Page, name: RegExp) {
-  await dragElement(page.getByRole('button', { name }), -140);
+  const row = page.getByRole('button', { name });
+  await row.hover();
+  await dragElement(row, -140);
 }
 
 /** Scrolls the visible screen or sheet down by `distance` points. */

@@ -30,6 +30,8 @@ export function AppSlider({
 }: AppSliderProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // The library treats a value of 0 as unset, so its range is shifted to positive numbers.
+  const shift = step - min;
   const toPercent = (length: number): `${number}%` => `${(100 * length) / (max - min)}%`;
 
   return (
@@ -45,16 +47,16 @@ export function AppSlider({
       <Slider
         accessibilityLabel={label}
         accessibilityValue={{ text: valueText }}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        value={value + shift}
+        minimumValue={min + shift}
+        maximumValue={max + shift}
         step={step}
         tapToSeek
         thumbSize={THUMB_SIZE}
         thumbTintColor={colors.primary}
         minimumTrackTintColor="transparent"
         maximumTrackTintColor="transparent"
-        onValueChange={onChange}
+        onValueChange={(shiftedValue) => onChange(Math.round(shiftedValue) - shift)}
         style={styles.slider}
       />
     </View>

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { AccessibilityProps } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -18,8 +18,7 @@ export interface SwipeAction {
   onPress: () => void;
 }
 
-/** Exposes swipe actions to screen readers. Spread the result on the row's focusable element. */
-export function getAccessibilityActionProps(actions: readonly SwipeAction[]): AccessibilityProps {
+function getAccessibilityProps(actions: readonly SwipeAction[]): AccessibilityProps {
   return {
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
@@ -27,11 +26,18 @@ export function getAccessibilityActionProps(actions: readonly SwipeAction[]): Ac
   };
 }
 
-/** Reveals `actions` when the user swipes left. */
-export function SwipeRow({
-  actions,
-  children,
-}: PropsWithChildren<{ actions: readonly SwipeAction[] }>): ReactElement {
+export type RowPressProps = AccessibilityProps & { onPress?: () => void };
+
+interface SwipeRowProps {
+  actions: readonly SwipeAction[];
+  /** Not called while the actions show: a tap then closes them. */
+  onPress: () => void;
+  /** Receives the props for the row's touchable element. */
+  children: (pressProps: RowPressProps) => ReactElement;
+}
+
+/** Reveals `actions` when the user swipes left, and offers them to screen readers. */
+export function SwipeRow({ actions, onPress, children }: SwipeRowProps): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -42,13 +48,13 @@ export function SwipeRow({
   ): ReactElement {
     return (
       <Row aria-hidden={!isOpen} gap="sm" style={styles.actions}>
-        {actions.map(({ label, icon, isDestructive, onPress }) => (
+        {actions.map(({ label, icon, isDestructive, onPress: runAction }) => (
           <Touchable
             key={label}
             style={[styles.action, isDestructive && styles.destructiveAction]}
             onPress={() => {
               swipeable.close();
-              onPress();
+              runAction();
             }}
           >
             <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'text'} />
@@ -66,11 +72,12 @@ export function SwipeRow({
       overshootRight={false}
       rightThreshold={SPACING.xxl}
       renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isOpen ? {} : { onPress, ...getAccessibilityProps(actions) })}
     </ReanimatedSwipeable>
   );
 }

@@ -23,10 +23,10 @@ export function useFormSave<Values extends FieldValues, Output>(
   save: (output: Output) => Promise<EditError | null>,
 ): FormSave {
   const [outcome, setOutcome] = useState<EditError | 'saved' | null>(null);
-  const { isDirty, isSubmitting, errors } = formState;
+  const { isDirty, isSubmitting, isSubmitted, errors } = formState;
 
   function getError(): string | undefined {
-    if (Object.keys(errors).length > 0) return translate('common.checkFields');
+    if (isSubmitted && Object.keys(errors).length > 0) return translate('common.checkFields');
     return outcome && outcome !== 'saved' ? translate(`editErrors.${outcome}`) : undefined;
   }
 

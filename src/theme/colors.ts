@@ -8,6 +8,8 @@ const SHARED_COLORS = {
   /** Text on a surface in the `onSky` colour. */
   onSkyInverse: '#211D2B',
   onDaylight: '#17457F',
+  /** White is enough for an icon on the blue hour's colour, but not for text. */
+  onBlueHour: '#05040F',
   skyControl: 'rgba(255, 255, 255, 0.15)',
   skyShade: 'rgba(8, 8, 28, 0.22)',
   skyOutline: 'rgba(255, 255, 255, 0.35)',

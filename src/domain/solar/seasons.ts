@@ -1,7 +1,6 @@
 import { Seasons } from 'astronomy-engine';
 
 import { memoize } from '../memoize';
-import { getLocalDate, getYear, type LocalDate } from '../time';
 
 const MAX_CACHED_YEAR_COUNT = 8;
 
@@ -24,10 +23,10 @@ export function computeSeasonMarkers(year: number): SeasonMarker[] {
 
 const getSeasonMarkers = memoize(computeSeasonMarkers, MAX_CACHED_YEAR_COUNT);
 
-/** The four markers on or after `date` in `timeZoneId`. */
-export function findNextSeasonMarkers(timeZoneId: string, date: LocalDate): SeasonMarker[] {
-  const year = getYear(date);
+/** The four markers after `after`. */
+export function findNextSeasonMarkers(after: Date): SeasonMarker[] {
+  const year = after.getUTCFullYear();
   return [...getSeasonMarkers(year), ...getSeasonMarkers(year + 1)]
-    .filter(({ instant }) => getLocalDate(timeZoneId, instant) >= date)
+    .filter(({ instant }) => instant > after)
     .slice(0, 4);
 }

@@ -55,6 +55,6 @@ export const storage = {
 
 export const crash = {
   title: 'Something went wrong',
-  message: 'Your places are safe and your alarms stay set.',
+  message: 'Your places and alarms are safe.',
   restart: 'Start again',
 };

@@ -12,7 +12,11 @@ export const golden = {
   tooLow: 'The sun stays too far below the horizon for golden light.',
   tooHigh: 'The sun stays too high for golden light, even at midnight.',
   showDate: 'Show %{date}',
-  merged: { acrossNoon: 'Across noon', continuous: 'Golden light' },
+  names: {
+    acrossMidnight: { morning: 'From the evening before', evening: 'Evening into morning' },
+    acrossNoon: 'Across noon',
+    continuous: 'Golden light',
+  },
   shapes: {
     acrossNoon: 'The sun stays low, so morning and evening join into one long golden hour.',
     acrossMidnight: 'The sun never sinks far, so the golden light lasts through the night.',
@@ -34,10 +38,9 @@ export const reminder = {
   title: 'Remind me before it begins',
   atStart: 'At start',
   daily: { morning: 'Every morning', evening: 'Every evening', merged: 'Every day' },
-  timePassed: '%{time} has already passed, so this offers the next one.',
+  timePassed: '%{time} has passed. Here is the next one.',
   noStart: 'The light is already golden, so a reminder counts from %{time}.',
   set: 'Reminder set',
   saved: 'Reminder saved',
   remove: 'Remove reminder',
-  next: 'Next: %{time}',
 };

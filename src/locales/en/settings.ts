@@ -47,7 +47,7 @@ export const permissions = {
 export const about = {
   title: 'About Sunchime',
   version: 'Version %{version}',
-  tagline: 'Sun times anywhere, and alarms that follow the sun.',
+  tagline: 'Sun times anywhere,\nand alarms that follow the sun.',
   method: {
     title: 'How times are worked out',
     body: 'Your phone calculates the sun’s position for the place and date, from 1900 to 2100. Sunrise and sunset are when the sun’s centre is 0.833° below a level horizon. Times are rounded to the nearest minute, in the place’s own time zone.',

@@ -8,7 +8,6 @@ import {
   Card,
   Column,
   EventBadge,
-  getAccessibilityActionProps,
   Row,
   type SwipeAction,
   SwipeRow,
@@ -65,43 +64,45 @@ export const AlarmCard = memo(function AlarmCard({
   ];
 
   return (
-    <SwipeRow actions={actions}>
-      <Card testID="alarm-card">
-        <Touchable onPress={openEditor} {...getAccessibilityActionProps(actions)}>
-          <Row gap="md" style={styles.content}>
-            <EventBadge eventType={alarm.eventType} />
-            <Column isFlexible gap="xs">
-              <Column style={styles.titles}>
-                <AppText variant="bodyStrong">{title}</AppText>
-                {alarm.label !== '' && (
+    <SwipeRow actions={actions} onPress={openEditor}>
+      {(pressProps) => (
+        <Card testID="alarm-card">
+          <Touchable {...pressProps}>
+            <Row gap="md" style={styles.content}>
+              <EventBadge eventType={alarm.eventType} />
+              <Column isFlexible gap="xs">
+                <Column style={styles.titles}>
+                  <AppText variant="bodyStrong">{title}</AppText>
+                  {alarm.label !== '' && (
+                    <AppText variant="caption" color="textMuted">
+                      {formatAlarmTiming(alarm)}
+                    </AppText>
+                  )}
                   <AppText variant="caption" color="textMuted">
-                    {formatAlarmTiming(alarm)}
+                    {details}
                   </AppText>
-                )}
-                <AppText variant="caption" color="textMuted">
-                  {details}
-                </AppText>
+                </Column>
+                <AlarmStatus alarm={alarm} />
               </Column>
-              <AlarmStatus alarm={alarm} />
-            </Column>
-          </Row>
-        </Touchable>
-        {/* A sibling of the row, because a screen reader cannot reach a control inside a button. */}
-        <Column style={styles.toggle}>
-          <Toggle
-            label={title}
-            isOn={alarm.enabled}
-            onChange={(isOn) => setAlarmEnabled(alarm.id, isOn)}
-          />
-        </Column>
-        {alarm.state === 'permissionBlocked' && (
-          <Button
-            variant="secondary"
-            label={translate('alarms.allowBackground')}
-            onPress={allowBackgroundLocation}
-          />
-        )}
-      </Card>
+            </Row>
+          </Touchable>
+          {/* A sibling of the row, because a screen reader cannot reach a control inside a button. */}
+          <Column style={styles.toggle}>
+            <Toggle
+              label={title}
+              isOn={alarm.enabled}
+              onChange={(isOn) => setAlarmEnabled(alarm.id, isOn)}
+            />
+          </Column>
+          {alarm.state === 'permissionBlocked' && (
+            <Button
+              variant="secondary"
+              label={translate('alarms.allowBackground')}
+              onPress={allowBackgroundLocation}
+            />
+          )}
+        </Card>
+      )}
     </SwipeRow>
   );
 });

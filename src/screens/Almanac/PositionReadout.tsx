@@ -24,7 +24,7 @@ export function PositionReadout({
   const direction = translate(`compass.${getCompassPoint(azimuthDeg)}.letters`);
 
   return (
-    <Row>
+    <Row style={styles.readout}>
       <Column isFlexible accessible testID="almanac-time">
         <ControlText variant="caption" color="textMuted">
           {joinDetails(translate('almanac.time'), weekday)}
@@ -47,4 +47,8 @@ export function PositionReadout({
   );
 }
 
-const styles = StyleSheet.create({ azimuth: { flex: 1.25 }, compactValue: { fontSize: 18 } });
+const styles = StyleSheet.create({
+  readout: { alignItems: 'flex-start' },
+  azimuth: { flex: 1.25 },
+  compactValue: { fontSize: 18 },
+});

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { AppText, IconBadge, type IconName, ListCard, ListRow, TermLink } from '@/components';
 import { findNextSeasonMarkers, type SeasonKind } from '@/domain/solar';
 import { getDaysBetween } from '@/domain/time';
-import type { SelectionProps } from '@/hooks';
+import { type SelectionProps, useAppState } from '@/hooks';
 import { formatDate, formatTime, getDisplayedDate, translate } from '@/locales';
 
 /** The season that begins, in each hemisphere. */
@@ -15,20 +16,23 @@ const SEASON_ICONS: Record<SeasonKind, { north: IconName; south: IconName }> = {
 };
 
 function formatDistance(dayCount: number, isToday: boolean): string {
-  if (dayCount === 0) return translate(isToday ? 'time.today' : 'almanac.sameDay');
+  if (dayCount <= 0) return translate(isToday ? 'time.today' : 'almanac.sameDay');
   return translate(isToday ? 'time.in' : 'almanac.later', {
     duration: translate('time.days', { count: dayCount }),
   });
 }
 
 export function SeasonList({
-  selection: { place, date, isToday, clockFormat },
+  selection: { place, date, day, isToday, clockFormat },
 }: SelectionProps): ReactElement {
+  const markers = useAppState(
+    useShallow(({ now }) => findNextSeasonMarkers(isToday ? now : day.start)),
+  );
   const hemisphere = place.latitude < 0 ? 'south' : 'north';
 
   return (
     <ListCard title={translate('almanac.seasons')}>
-      {findNextSeasonMarkers(place.timeZoneId, date).map(({ kind, instant }) => {
+      {markers.map(({ kind, instant }) => {
         const markerDate = getDisplayedDate(place.timeZoneId, instant);
         return (
           <ListRow

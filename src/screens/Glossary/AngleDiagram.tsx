@@ -48,7 +48,7 @@ function PhaseSector({ phase }: { phase: LightPhase }): ReactElement {
         transform={`rotate(${labelDeg - 90})`}
         textAnchor="end"
         fontSize={13}
-        color={PHASE_TEXT_COLORS[phase]}
+        color={phase === 'blue' ? 'onBlueHour' : PHASE_TEXT_COLORS[phase]}
       >
         {translate(`phases.${phase}`)}
       </ChartLabel>

@@ -102,7 +102,7 @@ export function WindowCard({ selection, goldenWindow }: GoldenWindowProps): Reac
             <View style={styles.blueDot} />
             <TermLink term="blueHour" />
           </Row>
-          <AppText variant="subheadStrong" align="right" isTabular>
+          <AppText variant="subheadStrong" align="right" isTabular style={styles.blueHours}>
             {blueHours.join('\n') || translate('golden.noBlueHour')}
           </AppText>
         </SplitRow>
@@ -115,5 +115,6 @@ const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xs },
   labels: { alignItems: 'flex-start' },
   label: { alignItems: 'center' },
+  blueHours: { marginVertical: SPACING.sm },
   blueDot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: PHASE_COLORS.blue },
 });

@@ -93,8 +93,8 @@ export function WindowChart({
           y={horizonY}
           width={width}
           height={HEIGHT - horizonY}
-          fill={PHASE_COLORS.night}
-          opacity={0.66}
+          fill={PHASE_COLORS.astronomical}
+          opacity={0.82}
         />
         <ChartLabel
           x={clamp(getPoint(highestSample.instant)[0], 32, width - 32)}

@@ -15,7 +15,7 @@ import { OutlineMap } from './OutlineMap/OutlineMap';
 import { roundPin } from './placeForm';
 
 /** Height of everything else on the screen. */
-const FORM_HEIGHT = 524;
+const FORM_HEIGHT = 556;
 
 export const MapField = memo(function MapField({
   onPinChange,

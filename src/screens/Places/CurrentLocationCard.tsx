@@ -21,7 +21,7 @@ function FixCard({ place, onOpen }: CurrentLocationCardProps & { place: Place })
     city && translate('common.near', { city }),
     age && translate('places.updated', { age }),
   );
-  return <PlaceCard place={place} details={details} onOpen={onOpen} />;
+  return <PlaceCard place={place} details={details} onPress={() => onOpen(place)} />;
 }
 
 function NoFixCard(): ReactElement {

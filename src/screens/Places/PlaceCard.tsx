@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { type AccessibilityProps, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   AppText,
@@ -9,6 +9,7 @@ import {
   Icon,
   LightBar,
   Row,
+  type RowPressProps,
   TimeText,
   Touchable,
 } from '@/components';
@@ -34,19 +35,13 @@ function LocalClock({ clockFormat }: { clockFormat: ClockFormat }): ReactElement
   );
 }
 
-interface PlaceCardProps extends AccessibilityProps {
+interface PlaceCardProps extends RowPressProps {
   place: Place;
   details: string;
-  onOpen: (place: Place) => void;
 }
 
 /** A place under its own current sky. */
-export function PlaceCard({
-  place,
-  details,
-  onOpen,
-  ...accessibilityProps
-}: PlaceCardProps): ReactElement {
+export function PlaceCard({ place, details, ...pressProps }: PlaceCardProps): ReactElement {
   const clockFormat = useClockFormat(place.timeZoneId);
   const today = useToday(place.timeZoneId);
   const phase = useLightPhase(place);
@@ -54,7 +49,7 @@ export function PlaceCard({
   const day = useMemo(() => computeDaySolar(place, today), [place, today]);
 
   return (
-    <Touchable aria-selected={isSelected} onPress={() => onOpen(place)} {...accessibilityProps}>
+    <Touchable aria-selected={isSelected} {...pressProps}>
       <Card sky={PHASE_SKIES[phase]}>
         <Column>
           <Row gap="sm">

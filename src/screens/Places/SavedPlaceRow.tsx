@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { getAccessibilityActionProps, type SwipeAction, SwipeRow } from '@/components';
+import { type SwipeAction, SwipeRow } from '@/components';
 import type { Place } from '@/domain/places';
 import { getLocalDate, getUtcOffsetMinutes } from '@/domain/time';
 import { useActions, useAppState, useLightPhase } from '@/hooks';
@@ -62,13 +62,8 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
   ];
 
   return (
-    <SwipeRow actions={actions}>
-      <PlaceCard
-        place={place}
-        details={details}
-        onOpen={onOpen}
-        {...getAccessibilityActionProps(actions)}
-      />
+    <SwipeRow actions={actions} onPress={() => onOpen(place)}>
+      {(pressProps) => <PlaceCard place={place} details={details} {...pressProps} />}
     </SwipeRow>
   );
 });

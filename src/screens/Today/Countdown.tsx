@@ -108,8 +108,8 @@ export function DayLength({ selection: { day } }: SelectionProps): ReactElement 
 }
 
 const useStyles = createStyleHook((colors) => ({
-  headline: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
-  caption: { marginTop: -SPACING.xs, marginBottom: SPACING.xs },
+  headline: { marginTop: -SPACING.md, marginBottom: -SPACING.xs },
+  caption: { marginBottom: SPACING.xs },
   footer: { minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   nextEvent: {
     paddingHorizontal: 14,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Card, Column, EventBadge, Icon, Row, Touchable } from '@/components';
 import {
   computeGoldenHour,
+  DAY_PERIODS,
   findCurrentGoldenWindow,
   getIntervalsInRange,
   PHASE_RANGES,
@@ -59,9 +60,9 @@ function GoldenWindows({ selection }: SelectionProps): ReactElement {
   }
   if (goldenHour.isMerged) return <GoldenWindowSummary period="morning" {...summaryProps} />;
 
-  // A range with both PM and AM does not fit in half a card.
-  const hasLongRange = !selection.clockFormat.use24h && goldenHour.evening?.shape !== 'regular';
-  const isStacked = isCompact || hasLongRange;
+  // The name and range of a window across midnight do not fit in half a card.
+  const isStacked =
+    isCompact || DAY_PERIODS.some((period) => goldenHour[period]?.shape !== 'regular');
   return (
     <Column gap={isStacked ? 'sm' : 'md'} style={!isStacked && styles.columns}>
       <Column isFlexible={!isStacked}>

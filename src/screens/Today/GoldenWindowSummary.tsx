@@ -13,12 +13,10 @@ interface GoldenWindowSummaryProps extends SelectionProps {
 }
 
 function formatWindowName(goldenHour: GoldenHour, period: DayPeriod): string {
-  if (!goldenHour.isMerged) return translate(`periods.${period}`);
-  return translate(
-    goldenHour[period]?.shape === 'acrossNoon'
-      ? 'golden.merged.acrossNoon'
-      : 'golden.merged.continuous',
-  );
+  const shape = goldenHour[period]?.shape ?? 'regular';
+  if (shape === 'regular') return translate(`periods.${period}`);
+  if (shape === 'acrossMidnight') return translate(`golden.names.acrossMidnight.${period}`);
+  return translate(shape === 'acrossNoon' ? 'golden.names.acrossNoon' : 'golden.names.continuous');
 }
 
 export function GoldenWindowSummary({

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, ControlText, Row, SelectionBar, StorageBanner, TimeText } from '@/components';
 import type { SelectionProps } from '@/hooks';
-import { formatAdjacentWeekday, formatTime, joinDetails, translate } from '@/locales';
+import { formatAdjacentWeekday, formatTime, translate } from '@/locales';
 import { type SkyName, SPACING } from '@/theme';
 
 import { Countdown, DayLength } from './Countdown';
@@ -17,16 +17,21 @@ function HorizonTime({
 }: SelectionProps & { eventType: 'sunrise' | 'sunset' }): ReactElement {
   const instant = day.events[eventType];
   const align = eventType === 'sunset' ? 'right' : undefined;
-  const weekday = formatAdjacentWeekday(clockFormat.timeZoneId, instant, day.date, 'shortWeekday');
+  const weekday = formatAdjacentWeekday(clockFormat.timeZoneId, instant, day.date);
 
   return (
     <Column accessible testID={`${eventType}-time`}>
       <ControlText variant="captionMedium" color="onSky" align={align}>
-        {joinDetails(translate(`events.${eventType}.name`), weekday)}
+        {translate(`events.${eventType}.name`)}
       </ControlText>
       <TimeText color="onSky" align={align} style={styles.horizonTime}>
         {formatTime(instant, clockFormat)}
       </TimeText>
+      {weekday !== undefined && (
+        <ControlText variant="label" color="onSky" align={align}>
+          {weekday}
+        </ControlText>
+      )}
     </Column>
   );
 }
@@ -63,6 +68,7 @@ const styles = StyleSheet.create({
   hero: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   horizonTimes: {
     justifyContent: 'space-between',
+    alignItems: 'flex-start',
     paddingHorizontal: SPACING.xs,
     pointerEvents: 'box-none',
   },
