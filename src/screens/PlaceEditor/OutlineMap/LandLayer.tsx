@@ -58,7 +58,7 @@ export const LandLayer = memo(function LandLayer({
         {selectCityLabels(viewport, layerSize).map(({ rowIndex, name, x, y }) => (
           <G key={rowIndex}>
             <Circle cx={x} cy={y} r={2} fill={colors.textMuted} />
-            <ChartLabel x={x} y={y + 14}>
+            <ChartLabel x={x} y={y + 14} color="text">
               {name}
             </ChartLabel>
           </G>
