@@ -9,7 +9,7 @@ import { DialIllustration } from './DialIllustration';
 import { Column } from './Stack';
 
 /** Height that the bars, the text and two buttons need. */
-const RESERVED_HEIGHT = 460;
+const RESERVED_HEIGHTS = { sun: 400, bell: 460 };
 
 interface EmptyStateProps extends PropsWithChildren {
   subject: 'sun' | 'bell';
@@ -23,7 +23,10 @@ export function EmptyState({ subject, title, message, children }: EmptyStateProp
 
   return (
     <Column gap="xl" style={styles.container}>
-      <DialIllustration subject={subject} size={clamp(height - RESERVED_HEIGHT, 110, 240)} />
+      <DialIllustration
+        subject={subject}
+        size={clamp(height - RESERVED_HEIGHTS[subject], 110, 240)}
+      />
       <Column gap="sm">
         <AppText role="heading" variant="heading" align="center">
           {title}

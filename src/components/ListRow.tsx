@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '@/hooks';
 import { type ColorName, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -10,12 +11,15 @@ import { Column, Row, SplitRow } from './Stack';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
+  /** Decorative: large text takes its space. */
   leading?: ReactNode;
   title: string | ReactElement;
   titleColor?: ColorName;
   subtitle?: string | ReactElement;
   /** Moves below the title when both do not fit on one line. */
   value?: string | ReactElement;
+  /** Stays in its column, while a long title wraps. */
+  time?: string | ReactElement;
   trailing?: ReactNode;
 }
 
@@ -25,11 +29,22 @@ export function ListRow({
   titleColor,
   subtitle,
   value,
+  time,
   trailing,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const timeText =
+    typeof time === 'string' ? (
+      <AppText variant="bodyStrong" color={titleColor} isTabular>
+        {time}
+      </AppText>
+    ) : (
+      time
+    );
+
   return (
     <Row gap="md" style={styles.row}>
-      {leading}
+      {!hasLargeText && leading}
       <SplitRow isFlexible style={styles.content}>
         <Column style={styles.titles}>
           {typeof title === 'string' ? (
@@ -44,15 +59,17 @@ export function ListRow({
               {subtitle}
             </AppText>
           ) : null}
+          {hasLargeText && <Row>{timeText}</Row>}
         </Column>
         {typeof value === 'string' ? (
-          <AppText variant="bodyStrong" numberOfLines={2} isTabular style={styles.titles}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.titles}>
             {value}
           </AppText>
         ) : (
           value
         )}
       </SplitRow>
+      {!hasLargeText && timeText}
       {trailing}
     </Row>
   );

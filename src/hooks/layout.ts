@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/theme';
 
 const MIN_REGULAR_WIDTH = 360;
+const MIN_COMPACT_WIDTH = 310;
 
 /** Without the bottom inset. */
 export const TAB_BAR_HEIGHT = 62;
@@ -12,6 +13,12 @@ export const TAB_BAR_HEIGHT = 62;
 export function useIsCompact(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
+}
+
+/** True when text is so large that a long word needs the full width of a card. */
+export function useHasLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_COMPACT_WIDTH;
 }
 
 /** Inner width of a full-width card. It needs no layout pass, so charts draw in the first frame. */

@@ -115,7 +115,7 @@ export const alarmEditor = {
     empty: 'Enter the minutes, or 0 for the event itself.',
     invalidFormat: 'Enter the minutes as a number, such as 30.',
     notWhole: 'Use whole minutes, such as 30.',
-    outOfRange: 'An alarm can be at most 180 minutes from its event.',
+    outOfRange: 'Enter at most 180 minutes (3 hours).',
     labelTooLong: 'A label can have at most 40 characters.',
     timePassed: 'This time has already passed. Choose a later date.',
     noPlace: 'Choose a place for this alarm.',

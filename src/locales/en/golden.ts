@@ -38,7 +38,7 @@ export const reminder = {
   title: 'Remind me before it begins',
   atStart: 'At start',
   daily: { morning: 'Every morning', evening: 'Every evening', merged: 'Every day' },
-  timePassed: '%{time} has passed. Here is the next one.',
+  timePassed: '%{time} has already passed.',
   noStart: 'The light is already golden, so a reminder counts from %{time}.',
   set: 'Reminder set',
   saved: 'Reminder saved',

@@ -46,7 +46,7 @@ export const location = {
     title: 'Could not find you',
     message: 'Check that location is switched on for your phone, or choose a place instead.',
     action: 'Try again',
-    notice: 'Could not find you. Retry',
+    notice: 'Update failed. Retry',
   },
   fixAge: 'Located %{age}',
 };

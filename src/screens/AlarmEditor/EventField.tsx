@@ -21,11 +21,11 @@ function EventOptions({ selectedType, onSelect }: EventOptionsProps): ReactEleme
   const { location, today, clockFormat } = useFormLocation();
   const day = location && computeDaySolar(location, today);
 
-  function getTimeProps(eventType: EventType): { value?: string; subtitle?: string } {
+  function getTimeProps(eventType: EventType): { time?: string; subtitle?: string } {
     if (!day) return {};
     const instant = day.events[eventType];
     return {
-      value: formatTime(instant, clockFormat),
+      time: formatTime(instant, clockFormat),
       subtitle: instant
         ? formatAdjacentWeekday(clockFormat.timeZoneId, instant, day.date)
         : formatMissingReason(day, eventType),

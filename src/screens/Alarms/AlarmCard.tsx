@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   AppText,
+  BADGE_SIZE,
   Button,
   Card,
   Column,
@@ -15,7 +16,7 @@ import {
   Touchable,
 } from '@/components';
 import type { Alarm } from '@/domain/alarms';
-import { useActions, useAppState, useServices } from '@/hooks';
+import { useActions, useAppState, useHasLargeText, useIsCompact, useServices } from '@/hooks';
 import {
   formatAlarmTiming,
   formatAlarmTitle,
@@ -44,6 +45,8 @@ export const AlarmCard = memo(function AlarmCard({
   const { setAlarmEnabled, allowBackgroundLocation } = useActions();
   const firstWeekday = useServices().systemSettings.getFirstWeekday();
   const place = useAppState((state) => selectPlace(state, alarm.placeId));
+  const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const title = formatAlarmTitle(alarm);
   const details = joinDetails(
     formatEventPeriod(alarm.eventType),
@@ -69,10 +72,14 @@ export const AlarmCard = memo(function AlarmCard({
         <Card testID="alarm-card">
           <Touchable {...pressProps}>
             <Row gap="md" style={styles.content}>
-              <EventBadge eventType={alarm.eventType} />
+              {!hasLargeText && <EventBadge eventType={alarm.eventType} />}
               <Column isFlexible gap="xs">
-                <Column style={styles.titles}>
-                  <AppText variant="bodyStrong">{title}</AppText>
+                <Column style={!isCompact && styles.besideToggle}>
+                  <Row style={isCompact && styles.besideToggle}>
+                    <AppText variant="bodyStrong" style={styles.title}>
+                      {title}
+                    </AppText>
+                  </Row>
                   {alarm.label !== '' && (
                     <AppText variant="caption" color="textMuted">
                       {formatAlarmTiming(alarm)}
@@ -109,6 +116,7 @@ export const AlarmCard = memo(function AlarmCard({
 
 const styles = StyleSheet.create({
   content: { alignItems: 'flex-start' },
-  titles: { marginRight: TOGGLE_CLEARANCE },
+  besideToggle: { minHeight: BADGE_SIZE, marginRight: TOGGLE_CLEARANCE },
+  title: { flexShrink: 1 },
   toggle: { position: 'absolute', top: SPACING.md, right: SPACING.lg },
 });

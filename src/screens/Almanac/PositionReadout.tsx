@@ -49,6 +49,6 @@ export function PositionReadout({
 
 const styles = StyleSheet.create({
   readout: { alignItems: 'flex-start' },
-  azimuth: { flex: 1.25 },
-  compactValue: { fontSize: 18 },
+  azimuth: { flex: 1.15 },
+  compactValue: { fontSize: 17 },
 });

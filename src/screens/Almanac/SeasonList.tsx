@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText, IconBadge, type IconName, ListCard, ListRow, TermLink } from '@/components';
 import { findNextSeasonMarkers, type SeasonKind } from '@/domain/solar';
 import { getDaysBetween } from '@/domain/time';
-import { type SelectionProps, useAppState } from '@/hooks';
+import { type SelectionProps, useAppState, useIsCompact } from '@/hooks';
 import { formatDate, formatTime, getDisplayedDate, translate } from '@/locales';
 
 /** The season that begins, in each hemisphere. */
@@ -28,12 +28,18 @@ export function SeasonList({
   const markers = useAppState(
     useShallow(({ now }) => findNextSeasonMarkers(isToday ? now : day.start)),
   );
+  const isCompact = useIsCompact();
   const hemisphere = place.latitude < 0 ? 'south' : 'north';
 
   return (
     <ListCard title={translate('almanac.seasons')}>
       {markers.map(({ kind, instant }) => {
         const markerDate = getDisplayedDate(place.timeZoneId, instant);
+        const distance = (
+          <AppText variant="caption" color="textMuted">
+            {formatDistance(getDaysBetween(date, markerDate), isToday)}
+          </AppText>
+        );
         return (
           <ListRow
             key={kind}
@@ -44,13 +50,10 @@ export function SeasonList({
                   variant="caption"
                   color="textMuted"
                 >{`${formatDate(markerDate, 'dayMonthYear')}, ${formatTime(instant, clockFormat)}`}</AppText>
+                {isCompact && distance}
               </TermLink>
             }
-            value={
-              <AppText variant="caption" color="textMuted">
-                {formatDistance(getDaysBetween(date, markerDate), isToday)}
-              </AppText>
-            }
+            value={isCompact ? undefined : distance}
           />
         );
       })}

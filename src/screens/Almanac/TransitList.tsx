@@ -32,7 +32,7 @@ export function TransitList({
                 </AppText>
               </TermLink>
             }
-            value={formatTime(instant, clockFormat)}
+            time={formatTime(instant, clockFormat)}
           />
         );
       })}

@@ -58,7 +58,7 @@ export function TwilightList({ selection }: SelectionProps): ReactElement {
           key={term}
           leading={<View style={[styles.swatch, { backgroundColor: PHASE_COLORS[phase] }]} />}
           title={<TermLink term={term} />}
-          trailing={<RangeTimes selection={selection} range={range} />}
+          time={<RangeTimes selection={selection} range={range} />}
         />
       ))}
     </ListCard>

@@ -24,15 +24,15 @@ function StatusLine({
 }: GoldenPeriodProps): ReactElement {
   const now = useNow();
   const goldenWindow = goldenHour[period];
+  const summary = goldenWindow
+    ? translate('golden.duration', { duration: formatGoldenDuration(goldenWindow) })
+    : formatGoldenReturn(place, day);
+  const lines =
+    goldenWindow && isToday ? [summary, formatGoldenStatus(goldenWindow, now)] : [summary];
 
   return (
     <AppText variant="subheadMedium" color="onSky" align="center">
-      {goldenWindow
-        ? joinDetails(
-            translate('golden.duration', { duration: formatGoldenDuration(goldenWindow) }),
-            isToday && formatGoldenStatus(goldenWindow, now),
-          )
-        : formatGoldenReturn(place, day)}
+      {useIsCompact() ? lines.join('\n') : joinDetails(...lines)}
     </AppText>
   );
 }

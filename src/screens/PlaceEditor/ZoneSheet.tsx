@@ -58,7 +58,7 @@ export function ZoneSheet({
             <OptionRow
               key={zoneId}
               title={formatZoneName(zoneId)}
-              value={formatUtcOffset(zoneId, now)}
+              time={formatUtcOffset(zoneId, now)}
               isSelected={zoneId === selectedZoneId}
               onPress={() => {
                 onClose();

@@ -15,7 +15,14 @@ import {
 } from '@/components';
 import type { Place } from '@/domain/places';
 import { computeDaySolar } from '@/domain/solar';
-import { useAppState, useClockFormat, useLightPhase, useNow, useToday } from '@/hooks';
+import {
+  useAppState,
+  useClockFormat,
+  useIsCompact,
+  useLightPhase,
+  useNow,
+  useToday,
+} from '@/hooks';
 import {
   type ClockFormat,
   formatClock,
@@ -29,7 +36,7 @@ import { PHASE_SKIES, SPACING } from '@/theme';
 
 function LocalClock({ clockFormat }: { clockFormat: ClockFormat }): ReactElement {
   return (
-    <TimeText color="onSky" style={styles.clock}>
+    <TimeText color="onSky" style={useIsCompact() ? styles.compactClock : styles.clock}>
       {formatClock(useNow(), clockFormat)}
     </TimeText>
   );
@@ -53,7 +60,7 @@ export function PlaceCard({ place, details, ...pressProps }: PlaceCardProps): Re
       <Card sky={PHASE_SKIES[phase]}>
         <Column>
           <Row gap="sm">
-            <Row isFlexible gap="sm">
+            <Row isFlexible style={styles.heading}>
               {place.isCurrent && <Icon name="navigate" size={16} color="onSky" />}
               <AppText variant="headline" color="onSky" numberOfLines={2} style={styles.name}>
                 {place.name}
@@ -85,7 +92,9 @@ export function PlaceCard({ place, details, ...pressProps }: PlaceCardProps): Re
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: 6 },
   name: { flexShrink: 1 },
   clock: { fontSize: 26, flexShrink: 0 },
+  compactClock: { fontSize: 18, flexShrink: 0 },
   bar: { marginHorizontal: SPACING.sm },
 });

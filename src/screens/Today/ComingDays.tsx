@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ControlText, LightBar, ListCard, Row, Touchable } from '@/components';
 import { computeFollowingDays } from '@/domain/solar';
 import type { LocalDate } from '@/domain/time';
-import type { SelectionProps } from '@/hooks';
+import { type SelectionProps, useIsCompact } from '@/hooks';
 import { formatDate, formatTime, translate } from '@/locales';
-import { MAX_FONT_SCALE } from '@/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/theme';
 
 const DAY_COUNT = 7;
 
@@ -20,6 +20,7 @@ export const ComingDays = memo(function ComingDays({
 }: ComingDaysProps): ReactElement | null {
   const { place, clockFormat } = selection;
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.compact);
+  const isBarBelow = useIsCompact();
   const days = computeFollowingDays(place, selection.day, DAY_COUNT);
   if (days.length === 0) return null;
 
@@ -48,14 +49,19 @@ export const ComingDays = memo(function ComingDays({
             onPress={() => onSelect(day.date)}
             style={styles.row}
           >
-            <Row gap="sm">
+            <Row gap="sm" style={styles.times}>
               <ControlText variant="subheadMedium" style={dateStyle}>
                 {formatDate(day.date, 'weekdayDay')}
               </ControlText>
               <ControlText {...timeProps}>{sunrise}</ControlText>
-              <LightBar day={day} />
+              {!isBarBelow && <LightBar day={day} />}
               <ControlText {...timeProps}>{sunset}</ControlText>
             </Row>
+            {isBarBelow && (
+              <Row>
+                <LightBar day={day} />
+              </Row>
+            )}
           </Touchable>
         );
       })}
@@ -63,4 +69,7 @@ export const ComingDays = memo(function ComingDays({
   );
 });
 
-const styles = StyleSheet.create({ row: { minHeight: 48 } });
+const styles = StyleSheet.create({
+  row: { minHeight: 48, gap: 6, paddingVertical: SPACING.md },
+  times: { justifyContent: 'space-between' },
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, ControlText, EventBadge, IconButton, ListCard, ListRow, Row } from '@/components';
+import { AppText, EventBadge, IconButton, ListCard, ListRow } from '@/components';
 import type { Alarm } from '@/domain/alarms';
 import { type DayPeriod, type EventType, findNextEventOfDay, PERIOD_EVENTS } from '@/domain/solar';
 import { getMinutesUntil } from '@/domain/time';
@@ -43,6 +43,7 @@ const EventRow = memo(function EventRow({
   const navigation = useNavigation();
   const instant = day.events[eventType];
   const isMuted = !useIsUpcoming(instant) && (isToday || !instant);
+  const color = isMuted ? 'textMuted' : 'text';
   const name = translate(`events.${eventType}.name`);
   const weekday = formatAdjacentWeekday(place.timeZoneId, instant, day.date);
 
@@ -63,28 +64,24 @@ const EventRow = memo(function EventRow({
     <ListRow
       leading={<EventBadge eventType={eventType} />}
       title={name}
-      titleColor={isMuted ? 'textMuted' : 'text'}
+      titleColor={color}
       subtitle={renderSubtitle()}
+      time={
+        <AppText variant="bodyStrong" color={color} isTabular testID={`event-${eventType}`}>
+          {formatTime(instant, clockFormat)}
+        </AppText>
+      }
       trailing={
-        <Row style={styles.trailing}>
-          <ControlText
-            variant={isMuted ? 'bodyMedium' : 'bodyStrong'}
-            color={isMuted ? 'textMuted' : 'text'}
-            isTabular
-            testID={`event-${eventType}`}
-          >
-            {formatTime(instant, clockFormat)}
-          </ControlText>
-          <IconButton
-            icon={alarm ? 'notifications' : 'notifications-outline'}
-            label={translate(alarm ? 'today.editAlarm' : 'today.addAlarm', {
-              event: joinDetails(name, formatEventPeriod(eventType)),
-            })}
-            tone="plain"
-            color={alarm ? 'accent' : 'textMuted'}
-            onPress={openEditor}
-          />
-        </Row>
+        <IconButton
+          icon={alarm ? 'notifications' : 'notifications-outline'}
+          label={translate(alarm ? 'today.editAlarm' : 'today.addAlarm', {
+            event: joinDetails(name, formatEventPeriod(eventType)),
+          })}
+          tone="plain"
+          color={alarm ? 'accent' : 'textMuted'}
+          onPress={openEditor}
+          style={styles.bell}
+        />
       }
     />
   );
@@ -116,5 +113,5 @@ export const EventList = memo(function EventList({
 });
 
 const styles = StyleSheet.create({
-  trailing: { marginRight: -SPACING.md, marginLeft: -SPACING.xs },
+  bell: { marginHorizontal: -SPACING.md },
 });

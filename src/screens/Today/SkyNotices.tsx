@@ -73,6 +73,7 @@ const useStyles = createStyleHook((colors) => ({
     alignSelf: 'center',
     maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
     backgroundColor: colors.skyShade,
   },
