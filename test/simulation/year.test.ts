@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { WEEKDAYS } from '@/domain/alarms';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/time';

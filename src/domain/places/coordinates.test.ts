@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseCoordinate, parseCoordinatePair } from '.';
 import { createLocations, PROPERTY_OPTIONS } from '../../../test/fixtures/arbitraries';
