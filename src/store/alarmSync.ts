@@ -1,8 +1,13 @@
 import { type Alarm, getNotificationId, isFollowingUser, planNotifications } from '@/domain/alarms';
+import { getDistanceKm } from '@/domain/places';
 
 import { createNotificationReconciler } from './notificationReconciler';
 import { createPlanRequests, TEST_NOTIFICATION_ID } from './notificationRequests';
-import { readPermissions } from './permissions';
+import {
+  readLocationPermissions,
+  readNotificationPermission,
+  refreshPermissions,
+} from './permissions';
 import { canNotify, getPlanningContext, isStorageLoaded } from './selectors';
 import { serializeTask } from './serializeTask';
 import type { StoreContext } from './storeContext';
@@ -18,6 +23,19 @@ function getNextFireTimes(alarms: readonly Alarm[]): Map<string, Date> {
 }
 
 /**
+ * After a refusal, the system may still hold the requests for an alarm's previous location. Keeping
+ * that plan makes the next run infer their delivery, and retry the move. Edited alarms stay.
+ */
+function revertMoves(alarms: Alarm[], previousAlarms: Alarm[], plannedAlarms: Alarm[]): Alarm[] {
+  return alarms.map((alarm) => {
+    const previousAlarm: Alarm | undefined = previousAlarms[plannedAlarms.indexOf(alarm)];
+    const from = previousAlarm?.plannedLocation;
+    const to = alarm.plannedLocation;
+    return from && to && getDistanceKm(from, to) > 0 ? previousAlarm : alarm;
+  });
+}
+
+/**
  * Returns the one function that applies the alarms to the device. Its runs never overlap, and it
  * reports a refusal in the state instead of rejecting.
  */
@@ -26,6 +44,8 @@ export function createAlarmSync(context: StoreContext): () => Promise<void> {
   const reconcileNotifications = createNotificationReconciler(services);
 
   async function syncNotifications(): Promise<void> {
+    // Unlike `refreshPermissions`, this rejects: an unknown permission must not cancel anything.
+    await readNotificationPermission(context);
     const pendingIds = new Set(await services.scheduler.getPendingIds());
 
     // Nothing is awaited between reading the state and committing it, so no edit is overwritten.
@@ -39,37 +59,39 @@ export function createAlarmSync(context: StoreContext): () => Promise<void> {
     });
     if (plan.alarms.length > 0) await commit({ alarms: plan.alarms });
 
-    await reconcileNotifications({
-      requests: canNotify(state) ? createPlanRequests(plan, state.settings.use24h, now) : [],
-      pendingIds,
-      retainedIds: [...plan.dueIds, TEST_NOTIFICATION_ID],
-      storedFireTimes: getNextFireTimes(state.alarms),
-    });
+    try {
+      await reconcileNotifications({
+        requests: canNotify(state) ? createPlanRequests(plan, state.settings.use24h, now) : [],
+        pendingIds,
+        retainedIds: [...plan.dueIds, TEST_NOTIFICATION_ID],
+        storedFireTimes: getNextFireTimes(state.alarms),
+      });
+    } catch (error) {
+      await commit({ alarms: revertMoves(getState().alarms, state.alarms, plan.alarms) });
+      throw error;
+    }
     setState({ scheduleExpiresAt: plan.expiry?.expiresAt ?? null });
   }
 
   async function syncBackgroundLocation(): Promise<void> {
+    await readLocationPermissions(context);
     const { alarms, locationPermissions } = getState();
     const isNeeded = locationPermissions.background === 'granted' && alarms.some(isFollowingUser);
-    try {
-      if (isNeeded) await services.location.startBackgroundUpdates();
-      else await services.location.stopBackgroundUpdates();
-      setState({ isBackgroundLocationRefused: false });
-    } catch {
-      setState({ isBackgroundLocationRefused: isNeeded });
-    }
+    if (isNeeded) await services.location.startBackgroundUpdates();
+    else await services.location.stopBackgroundUpdates();
   }
 
   return serializeTask(async () => {
-    await hydrate();
-    try {
-      await readPermissions(context);
-      if (!isStorageLoaded(getState())) return;
+    await Promise.all([hydrate(), refreshPermissions(context)]);
+    if (!isStorageLoaded(getState())) return;
 
-      await syncNotifications().finally(syncBackgroundLocation);
-      setState({ isSchedulingRefused: false });
-    } catch {
-      setState({ isSchedulingRefused: true });
-    }
+    // In this order, because planning can switch off the last alarm that follows the user.
+    const [notifications] = await Promise.allSettled([syncNotifications()]);
+    const [location] = await Promise.allSettled([syncBackgroundLocation()]);
+    setState({
+      isSchedulingRefused: notifications.status === 'rejected',
+      isBackgroundLocationRefused:
+        location.status === 'rejected' && getState().alarms.some(isFollowingUser),
+    });
   });
 }

@@ -28,17 +28,16 @@ export function createAppStore(services: Services): AppStore {
   const storeContext = { ...stateAccess, ...createPersistence(stateAccess) };
   const syncAlarms = createAlarmSync(storeContext);
   const context = { ...storeContext, syncAlarms };
-  const locationActions = createLocationActions(context);
+  const baseActions = { ...createLocationActions(context), ...createSettingsActions(context) };
 
   return {
     state,
     actions: {
       syncAlarms,
-      ...locationActions,
+      ...baseActions,
       ...createAlarmActions(context),
-      ...createForegroundActions(context, locationActions.refreshFix),
+      ...createForegroundActions(context, baseActions),
       ...createPlaceActions(context),
-      ...createSettingsActions(context),
     },
   };
 }

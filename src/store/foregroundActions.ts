@@ -1,7 +1,9 @@
 import { getLocalDate, MS_PER_MINUTE } from '@/domain/time';
 import type { Unsubscribe } from '@/services';
 
+import type { LocationActions } from './locationActions';
 import { refreshPermissions } from './permissions';
+import type { SettingsActions } from './settingsActions';
 import type { ActionContext } from './storeContext';
 
 export interface ForegroundActions {
@@ -13,7 +15,7 @@ export interface ForegroundActions {
 
 export function createForegroundActions(
   context: ActionContext,
-  refreshFix: () => Promise<void>,
+  { refreshFix, setSelectedDate }: LocationActions & SettingsActions,
 ): ForegroundActions {
   const { services, getState, setState, hydrate, flushWrites, syncAlarms } = context;
   const { clock, lifecycle, network } = services;
@@ -26,6 +28,8 @@ export function createForegroundActions(
   function updateClock(): void {
     const now = clock.getNow();
     setState({ now, deviceZoneId: clock.getTimeZoneId() });
+    // A selected date that has become today follows the clock from here on.
+    setSelectedDate(getState().selectedDate);
     stopClock();
     tickTimeout = setTimeout(handleTick, MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE));
   }

@@ -84,3 +84,38 @@ it('opens the system settings when the location prompt is no longer available', 
 
   expect(systemSettings.openCount).toBe(1);
 });
+
+it('does not repeat an occurrence after the scheduler refused a move west', async () => {
+  const { actions, scheduler, clock } = await startFollowing();
+  scheduler.remainingAcceptCount = 0;
+  await actions.handleBackgroundPosition(createFix(GRANVILLE, NOW));
+  clock.now = new Date('2025-03-20T19:05+01:00');
+  scheduler.deliverDue(clock.now);
+
+  scheduler.remainingAcceptCount = Infinity;
+  await actions.syncAlarms();
+
+  expect(scheduler.listPending()[0].id).toBe('alarm_2025-03-21');
+});
+
+it('uses a position that arrived while the storage was unreadable', async () => {
+  const { services, scheduler, storage } = await startFollowing();
+  const { actions } = createAppStore(services);
+  storage.failsToRead = true;
+  await actions.handleBackgroundPosition(createFix(GRANVILLE, NOW));
+
+  storage.failsToRead = false;
+  await actions.syncAlarms();
+
+  expect(scheduler.listPending()[0].fireAt).toEqual(new Date('2025-03-20T19:20+01:00'));
+});
+
+it('keeps scheduling and following when the location permission cannot be read', async () => {
+  const { services, scheduler, location } = await startFollowing();
+  scheduler.requests.clear();
+  jest.spyOn(location, 'getPermissions').mockRejectedValue(new Error('Unavailable.'));
+
+  await createAppStore(services).actions.syncAlarms();
+
+  expect([scheduler.requests.size, location.isUpdatingInBackground]).toEqual([61, true]);
+});

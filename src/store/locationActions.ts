@@ -82,12 +82,14 @@ export function createLocationActions(context: ActionContext): LocationActions {
 
     async handleBackgroundPosition(position) {
       await hydrate();
-      const followingAlarms = getState().alarms.filter(isFollowingUser);
-      // Without such an alarm the updates are left over, and the synchronization stops them.
-      if (followingAlarms.length === 0) return syncAlarms();
-
       await storeFix(position);
-      if (followingAlarms.some((alarm) => hasMovedFromPlan(alarm, position))) await syncAlarms();
+
+      const followingAlarms = getState().alarms.filter(isFollowingUser);
+      // Without such an alarm, the synchronization retries the storage or stops the updates.
+      const needsSync =
+        followingAlarms.length === 0 ||
+        followingAlarms.some((alarm) => hasMovedFromPlan(alarm, position));
+      if (needsSync) await syncAlarms();
     },
   };
 }

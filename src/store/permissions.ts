@@ -1,13 +1,19 @@
 import type { StateAccess } from './storeContext';
 
-export async function readPermissions({ services, setState }: StateAccess): Promise<void> {
+export async function readLocationPermissions({ services, setState }: StateAccess): Promise<void> {
   setState({ locationPermissions: await services.location.getPermissions() });
+}
+
+export async function readNotificationPermission({
+  services,
+  setState,
+}: StateAccess): Promise<void> {
   setState({ notificationPermission: await services.scheduler.getPermissionState() });
 }
 
-/** A failed read keeps the last known permissions; `syncAlarms` reports such a failure. */
+/** A failed read keeps the last known permission; `syncAlarms` reports such a failure. */
 export async function refreshPermissions(context: StateAccess): Promise<void> {
-  await Promise.allSettled([readPermissions(context)]);
+  await Promise.allSettled([readLocationPermissions(context), readNotificationPermission(context)]);
 }
 
 /** Shows a system prompt, then reads the resulting permissions. A failed prompt grants nothing. */

@@ -74,7 +74,10 @@ export function createPersistence({ services, getState, setState }: StateAccess)
   async function loadState(): Promise<void> {
     try {
       const { data, repairs } = await readStoredData();
+      // A position can arrive while the storage is unreadable.
+      const { fix: unsavedFix } = getState();
       setState({ ...data, storageStatus: 'ready' });
+      if (unsavedFix) await commit({ fix: unsavedFix });
       if (Object.keys(repairs).length > 0) {
         await commit({ ...repairs, settings: { ...data.settings, hasRecoveryNotice: true } });
       }

@@ -40,7 +40,7 @@ export function createPlaceActions({
         ...changes,
         settings: { ...changes.settings, lastSelectedPlaceId: draft.id },
       });
-      await syncAlarms();
+      void syncAlarms();
       return null;
     },
 

@@ -1,6 +1,6 @@
 import type { CurrentFix, Place, ZonedLocation } from '../places';
 import type { Alarm, AlarmState } from './alarm';
-import { advanceAlarm, findLateOccurrence, markFired } from './delivery';
+import { advanceAlarm, applyDateLineCrossing, findLateOccurrence, markFired } from './delivery';
 import { type DayOccurrence, iterateOccurrences, skipsMissingEvent } from './occurrences';
 
 export type AlarmLocation = Place | CurrentFix;
@@ -74,11 +74,16 @@ function planNextOccurrence(
 export function computeAlarmSchedule(storedAlarm: Alarm, context: PlanningContext): AlarmSchedule {
   const location = findAlarmLocation(storedAlarm.placeId, context);
   const advancedAlarm = advanceAlarm(storedAlarm, context.now);
-  const lateOccurrence =
-    location && advancedAlarm.enabled
-      ? findLateOccurrence(advancedAlarm, location, context.now)
-      : null;
-  const alarm = lateOccurrence ? markFired(advancedAlarm, lateOccurrence.date) : advancedAlarm;
+  if (!location || !advancedAlarm.enabled) {
+    return {
+      alarm: planNextOccurrence(advancedAlarm, location, context),
+      location,
+      lateOccurrence: null,
+    };
+  }
 
+  const movedAlarm = applyDateLineCrossing(advancedAlarm, location, context.now);
+  const lateOccurrence = findLateOccurrence(movedAlarm, location, context.now);
+  const alarm = lateOccurrence ? markFired(movedAlarm, lateOccurrence.date) : movedAlarm;
   return { alarm: planNextOccurrence(alarm, location, context), location, lateOccurrence };
 }

@@ -1,7 +1,14 @@
 // The system delivers notifications without running JavaScript, so deliveries are inferred.
 import type { ZonedLocation } from '../places';
 import { computeDaySolar } from '../solar';
-import { addMinutes, getLocalDate, type LocalDate, MINUTES_PER_DAY } from '../time';
+import {
+  addDays,
+  addMinutes,
+  getLocalDate,
+  getUtcOffsetMinutes,
+  type LocalDate,
+  MINUTES_PER_DAY,
+} from '../time';
 import type { Alarm } from './alarm';
 import { type DayOccurrence, getFireTime, iterateOccurrences } from './occurrences';
 import { ONCE } from './repeatDays';
@@ -9,6 +16,8 @@ import { ONCE } from './repeatDays';
 const MAX_LATE_DELIVERY_MIN = 60;
 /** No move brings back a solar day that is further than this from now. */
 const TRAVEL_RANGE_MIN = 3 * MINUTES_PER_DAY;
+/** A clock that goes back this far (Hong Kong to San Francisco) has crossed the date line. */
+const DATE_LINE_SHIFT_MIN = 15 * 60;
 
 export function markFired(alarm: Alarm, date: LocalDate): Alarm {
   return {
@@ -43,6 +52,19 @@ export function advanceAlarm(alarm: Alarm, now: Date): Alarm {
     firedAlarm = markFired(firedAlarm, date);
   }
   return firedAlarm;
+}
+
+/** East across the date line, the user lives through a date again, and it is a new solar day. */
+export function applyDateLineCrossing(alarm: Alarm, location: ZonedLocation, now: Date): Alarm {
+  const { plannedLocation, lastFiredDate } = alarm;
+  if (!plannedLocation || !lastFiredDate) return alarm;
+
+  const shiftMin =
+    getUtcOffsetMinutes(plannedLocation.timeZoneId, now) -
+    getUtcOffsetMinutes(location.timeZoneId, now);
+  return shiftMin < DATE_LINE_SHIFT_MIN
+    ? alarm
+    : { ...alarm, lastFiredDate: addDays(lastFiredDate, -1) };
 }
 
 /** The pending occurrence, if a move to `location` has put it less than an hour in the past. */

@@ -46,6 +46,14 @@ describe('budget', () => {
     expect(countNotifications(plan, 'weekly')).toBe(14);
   });
 
+  it('fills soonest first when the budget has no room for 14 each', () => {
+    const weeklyAlarms = createAlarms(4).map((alarm) => ({ ...alarm, repeatDays: SUNDAYS }));
+
+    expect(countNotifications(createPlan([createAlarm(), ...weeklyAlarms], NOON), 'alarm')).toBe(
+      39,
+    );
+  });
+
   it('plans the expiry notice two days before the first occurrence that did not fit', () => {
     const { expiry } = createPlan([createAlarm()], NOON, { notificationBudget: 5 });
 
@@ -119,7 +127,7 @@ describe('state', () => {
 
 describe('delivery', () => {
   /** Plans in Paris at noon, where sunset is at 19:04, then again at `location` and `now`. */
-  function replan(overrides, now, location = PARIS, pendingIds = new Set()) {
+  function replan(overrides, now, location = PARIS, pendingIds = new Set(['alarm_2025-03-20'])) {
     const { alarms } = createPlan([createAlarm({ placeId: null, ...overrides })], NOON, {
       fix: createFix(PARIS),
     });
@@ -146,6 +154,24 @@ describe('delivery', () => {
     expect(replan({}, '2025-03-20T19:00+01:00', STRASBOURG).notifications[0].date).toBe(
       '2025-03-20',
     );
+  });
+
+  it('does not deliver a late occurrence whose request is no longer pending', () => {
+    expect(replan({}, '2025-03-20T19:00+01:00', STRASBOURG, new Set()).notifications[0].date).toBe(
+      '2025-03-21',
+    );
+  });
+
+  it('fires on a date that repeats after a move east across the date line', () => {
+    const honolulu = { latitude: 21.31, longitude: -157.86, timeZoneId: 'Pacific/Honolulu' };
+    const alarm = createAlarm({ placeId: null, eventType: 'sunrise' });
+    const { alarms } = createPlan([alarm], '2025-03-21T05:00+09:00', { fix: createFix(TOKYO) });
+
+    const { notifications } = createPlan(alarms, '2025-03-20T21:00-10:00', {
+      fix: createFix(honolulu),
+    });
+
+    expect(notifications[0].date).toBe('2025-03-21');
   });
 
   it('delivers a late occurrence only once', () => {

@@ -2,9 +2,10 @@ import { floorToMinute, type LocalDate, MS_PER_DAY } from '../time';
 import type { Alarm } from './alarm';
 import { type AlarmLocation, computeAlarmSchedule, type PlanningContext } from './alarmSchedule';
 import { type DayOccurrence, iterateOccurrences } from './occurrences';
+import { ONCE } from './repeatDays';
 
-/** Every alarm is filled to one limit, as far as the budget allows, before any exceeds it. */
-const OCCURRENCE_LIMITS = [1, 14, 60];
+const PREFERRED_OCCURRENCE_COUNT = 14;
+const MAX_OCCURRENCE_COUNT = 60;
 const EXPIRY_NOTICE_LEAD_MS = 2 * MS_PER_DAY;
 
 export interface PlanInput extends PlanningContext {
@@ -74,10 +75,19 @@ function findSoonestCursor(cursors: Cursor[], occurrenceLimit: number): Cursor |
   return soonestCursor;
 }
 
+/** Every alarm is filled to one limit before any exceeds it. */
+function getOccurrenceLimits(cursors: Cursor[], budget: number): number[] {
+  const preferredTotal = cursors.reduce(
+    (total, { alarm }) => total + (alarm.repeatDays === ONCE ? 1 : PREFERRED_OCCURRENCE_COUNT),
+    0,
+  );
+  return [preferredTotal <= budget ? PREFERRED_OCCURRENCE_COUNT : 1, MAX_OCCURRENCE_COUNT];
+}
+
 /** Advances `cursors` past the occurrences that it returns. */
 function allocateBudget(cursors: Cursor[], budget: number): PlannedNotification[] {
   const notifications: PlannedNotification[] = [];
-  for (const occurrenceLimit of OCCURRENCE_LIMITS) {
+  for (const occurrenceLimit of getOccurrenceLimits(cursors, budget)) {
     while (notifications.length < budget) {
       const cursor = findSoonestCursor(cursors, occurrenceLimit);
       if (!cursor?.next) break;
@@ -101,9 +111,12 @@ function findExpiry(cursors: Cursor[], now: Date): PlanExpiry | null {
 export function planNotifications(input: PlanInput): Plan {
   const schedules = input.alarms.map((alarm) => computeAlarmSchedule(alarm, input));
   const alarms = schedules.map(({ alarm }) => alarm);
-  const lateNotifications = schedules.flatMap(({ alarm, location, lateOccurrence }) =>
-    location && lateOccurrence ? createNotification(alarm, location, lateOccurrence) : [],
-  );
+  // A late occurrence that is no longer pending was delivered under a plan that was not stored.
+  const lateNotifications = schedules
+    .flatMap(({ alarm, location, lateOccurrence }) =>
+      location && lateOccurrence ? createNotification(alarm, location, lateOccurrence) : [],
+    )
+    .filter(({ id }) => input.pendingIds.has(id));
   const dueIds = alarms
     .flatMap(({ id, lastFiredDate }) => (lastFiredDate ? getNotificationId(id, lastFiredDate) : []))
     .filter((id) => input.pendingIds.has(id));
@@ -111,8 +124,7 @@ export function planNotifications(input: PlanInput): Plan {
   const cursors = schedules.flatMap(({ alarm, location }) =>
     location && alarm.enabled ? createCursor(alarm, location, input.now) : [],
   );
-  const reservedCount = new Set([...dueIds, ...lateNotifications.map(({ id }) => id)]).size;
-  const budget = Math.max(cursors.length, input.notificationBudget - reservedCount);
+  const budget = Math.max(cursors.length, input.notificationBudget - dueIds.length);
   const notifications = [...lateNotifications, ...allocateBudget(cursors, budget)].sort(
     (first, second) => first.fireAt.getTime() - second.fireAt.getTime(),
   );

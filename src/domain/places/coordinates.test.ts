@@ -105,7 +105,7 @@ describe('parseCoordinatePair', () => {
     });
   });
 
-  it.each(['48,2', '48°51′24″N', 'Paris'])('does not read %j as a pair', (text) => {
+  it.each(['48,2', '48°51′24″N', '48N51', 'Paris'])('does not read %j as a pair', (text) => {
     expect(parseCoordinatePair(text)).toBeNull();
   });
 

@@ -101,8 +101,8 @@ export function parseIsNegative(text: string): boolean | null {
 
 /** Every way to read `text` as two angles. */
 function findPairSplits(text: string): [AngleParts, AngleParts][] {
-  // A separator, or the empty position after a hemisphere letter or an angle mark.
-  return [...text.matchAll(/ ?[,;/] ?| |(?<=[nsew°'"])(?=[\d+-])/g)].flatMap((separator) => {
+  // A separator, or the empty position between two angles that both end in a letter.
+  return [...text.matchAll(/ ?[,;/] ?| |(?<=[nsew])(?=\d.*[nsew]$)/g)].flatMap((separator) => {
     const first = matchAngle(text.slice(0, separator.index));
     const second = matchAngle(text.slice(separator.index + separator[0].length));
     return first && second ? [[first, second] as [AngleParts, AngleParts]] : [];
