@@ -25,6 +25,7 @@ export function App({ services, store, onReady }: AppProps): ReactElement | null
   const isReady = isLaunched && (hasFonts || fontError !== null);
 
   useEffect(() => store.actions.startForegroundUpdates(), [store]);
+  useEffect(() => services.systemSettings.setThemeMode(themeMode), [services, themeMode]);
   useEffect(() => {
     if (isReady) onReady?.();
   }, [isReady, onReady]);

@@ -2,10 +2,12 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clamp } from '@/domain/math';
 import { createStyleHook, RADII, TOUCH_SIZE, useTheme } from '@/theme';
 
 const THUMB_SIZE = 26;
 const TRACK_HEIGHT = 6;
+const ACCESSIBILITY_STEP_COUNT = 72;
 
 interface AppSliderProps {
   /** `label` and `valueText` are for screen readers. */
@@ -35,7 +37,18 @@ export function AppSlider({
   const toPercent = (length: number): `${number}%` => `${(100 * length) / (max - min)}%`;
 
   return (
-    <View>
+    // The native slider is not adjustable with VoiceOver, so this view stands in for it.
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+        onChange(clamp(value + (direction * (max - min)) / ACCESSIBILITY_STEP_COUNT, min, max));
+      }}
+    >
       <View style={styles.track}>
         <View
           style={[
@@ -45,8 +58,8 @@ export function AppSlider({
         />
       </View>
       <Slider
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
+        testID="slider"
+        importantForAccessibility="no"
         value={value + shift}
         minimumValue={min + shift}
         maximumValue={max + shift}

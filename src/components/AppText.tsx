@@ -22,7 +22,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const typeStyle = TYPOGRAPHY[variant];
+  const { lineHeight, ...typeStyle } = TYPOGRAPHY[variant];
+  // With a fixed line height, iOS can shrink a line with `adjustsFontSizeToFit` to 4 pt, and Android
+  // scales it beyond `maxFontSizeMultiplier`. A single line therefore keeps the font's own.
+  const lineStyle = textProps.numberOfLines === 1 ? styles.singleLine : { lineHeight };
   const isLarge = typeStyle.fontSize >= MIN_LARGE_FONT_SIZE;
 
   return (
@@ -30,6 +33,7 @@ export function AppText({
       maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.text}
       style={[
         typeStyle,
+        lineStyle,
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
         style,
@@ -39,9 +43,12 @@ export function AppText({
   );
 }
 
-/** One line of text in a control or chart whose size is fixed. */
+/** One line of text in a control whose size is fixed. */
 export function ControlText(props: AppTextProps): ReactElement {
   return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.compact} {...props} />;
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  singleLine: { includeFontPadding: false },
+});

@@ -39,6 +39,7 @@ export function Button({
 
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : () => onPress()}
       style={[styles.button, variant !== 'plain' && styles.filled, style]}

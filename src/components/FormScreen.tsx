@@ -1,8 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-// This ScrollView yields to gestures inside it, such as panning the map.
-import { ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { translate } from '@/locales';
@@ -10,6 +8,7 @@ import { SPACING } from '@/theme';
 
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
+import { FormScrollView } from './FormScrollView';
 import { ErrorNote } from './Note';
 import { Screen, StackHeader } from './Screen';
 import { Column } from './Stack';
@@ -52,10 +51,10 @@ export function FormScreen({
     >
       <Screen>
         <StackHeader title={title} exit="cancel" />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView>
           <StorageBanner />
           {children}
-        </ScrollView>
+        </FormScrollView>
         <Column gap="sm" style={[styles.footer, { marginBottom: bottomInset }]}>
           <ErrorNote message={error} />
           <Button
@@ -81,6 +80,5 @@ export function FormScreen({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -57,6 +57,7 @@ export function SegmentedControl<Value>({
             key={String(value)}
             role="radio"
             aria-checked={isSelected}
+            accessibilityHint={label}
             onPress={() => selectValue(value)}
             style={styles.segment}
           >

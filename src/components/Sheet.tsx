@@ -17,10 +17,11 @@ const SLIDE_DURATION_MS = 280;
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  onShow?: () => void;
 }
 
 /** A bottom sheet, open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -36,6 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView
         behavior="padding"

@@ -14,6 +14,7 @@ export * from './DialIllustration';
 export * from './ElevationChart';
 export * from './EmptyState';
 export * from './ErrorBoundary';
+export * from './EventTime';
 export * from './FormScreen';
 export * from './FormTextField';
 export * from './haptics';

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import type { ReactElement, RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ControlText, Icon, Row, Touchable } from '@/components';
 import { TAB_BAR_HEIGHT } from '@/hooks';
@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets, blurTarget }: TabBarProps): 
         blurTarget={blurTarget}
         style={StyleSheet.absoluteFill}
       />
-      <Row role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
+      <Row role="tablist" testID="tab-bar" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const name = route.name as TabName;
           const isSelected = index === state.index;
@@ -44,7 +44,8 @@ export function TabBar({ state, navigation, insets, blurTarget }: TabBarProps): 
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              // VoiceOver has no trait for a tab.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={isSelected}
               style={styles.tab}
               onPress={() => {

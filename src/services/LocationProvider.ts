@@ -14,7 +14,7 @@ export const SIGNIFICANT_MOVE_KM = 25;
 export interface LocationProvider {
   getPermissions(): Promise<LocationPermissions>;
   requestForegroundPermission(): Promise<LocationPermission>;
-  /** Requires the foreground permission. */
+  /** Requires the foreground permission. Where the system has no prompt, it opens the settings. */
   requestBackgroundPermission(): Promise<LocationPermission>;
   /** Has no timeout. Rejects when the device cannot provide a position. */
   getCurrentPosition(): Promise<Position>;

@@ -61,6 +61,7 @@ export function createFakeServices(options: FakeOptions = {}): FakeServices {
       openCount: 0,
       uses24HourClock: () => options.uses24HourClock ?? true,
       getFirstWeekday: () => 1,
+      setThemeMode: () => {},
       async openAppSettings() {
         this.openCount += 1;
       },

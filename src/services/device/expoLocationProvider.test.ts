@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import { expoLocationProvider, LOCATION_TASK_NAME } from './expoLocationProvider';
 
@@ -17,6 +18,17 @@ it.each([
     foreground: 'granted',
     background: expectedState,
   });
+});
+
+it('opens the settings on iOS when a background request shows no prompt', async () => {
+  Location.requestBackgroundPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+  });
+
+  await expoLocationProvider.requestBackgroundPermission();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 it('requests a GPS position without a settings dialog', async () => {

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { Position } from '@/domain/places';
 import { MS_PER_MINUTE } from '@/domain/time';
@@ -42,7 +43,16 @@ export const expoLocationProvider: LocationProvider = {
   },
 
   async requestBackgroundPermission() {
-    return toPermission(await Location.requestBackgroundPermissionsAsync());
+    // A system prompt changes the app state.
+    let hasPrompted = false;
+    const subscription = AppState.addEventListener('change', () => (hasPrompted = true));
+    const response = await Location.requestBackgroundPermissionsAsync().finally(() =>
+      subscription.remove(),
+    );
+
+    // iOS prompts only once, yet reports "undetermined" again after each launch.
+    if (Platform.OS === 'ios' && !response.granted && !hasPrompted) await Linking.openSettings();
+    return toPermission(response);
   },
 
   async getCurrentPosition() {

@@ -1,5 +1,5 @@
 import { getCalendars, Weekday } from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 
 import { resolveTimeZone } from '@/domain/places';
 
@@ -27,5 +27,7 @@ export const deviceLifecycle: AppLifecycle = {
 export const deviceSettings: SystemSettings = {
   uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
   getFirstWeekday: () => (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
+  setThemeMode: (themeMode) =>
+    Appearance.setColorScheme(themeMode === 'auto' ? 'unspecified' : themeMode),
   openAppSettings: () => Linking.openSettings(),
 };
