@@ -8,7 +8,7 @@ import {
   WEEKDAYS,
   WEEKENDS,
 } from '@/domain/alarms';
-import { type EventType, GOLDEN_BOUNDARIES } from '@/domain/solar';
+import { GOLDEN_BOUNDARIES } from '@/domain/solar';
 import type { LocalDate } from '@/domain/time';
 
 import { formatUpcomingDate, formatWeekday } from './dateText';
@@ -52,14 +52,19 @@ export function formatRepeatDays(repeatDays: number, firstWeekday: number): stri
 
 /** "No sunset until 12 Jul". `nextDate` is null when the search found no occurrence. */
 export function formatMissingOccurrence(
-  eventType: EventType,
+  { eventType, repeatDays }: AlarmDraft,
   nextDate: LocalDate | null,
   today: LocalDate,
 ): string {
   const event = translate(
     GOLDEN_BOUNDARIES[eventType] ? 'events.goldenEveningStart.noun' : `events.${eventType}.noun`,
   );
-  return nextDate
-    ? translate('alarms.noEventUntil', { event, date: formatUpcomingDate(nextDate, today) })
-    : translate('alarms.noEventAhead', { event });
+  if (!nextDate) return translate('alarms.noEventAhead', { event });
+
+  const skipsWeekdays = repeatDays !== ONCE && repeatDays !== EVERY_DAY;
+  const date = formatUpcomingDate(nextDate, today);
+  return translate(skipsWeekdays ? 'alarms.noEventOnDaysUntil' : 'alarms.noEventUntil', {
+    event,
+    date,
+  });
 }

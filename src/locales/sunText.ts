@@ -38,11 +38,13 @@ export function formatMissingReason(day: DaySolar, eventType: EventType): string
     if (day.polar === 'polarNight') return translate('missingEvent.staysDown');
     return translate(day.events.sunset ? 'missingEvent.alreadyUp' : 'missingEvent.staysUp');
   }
-  const elevationDeg = findThreshold(eventType)?.elevationDeg ?? 0;
-  const staysBelow = day.elevationRange.maxDeg < elevationDeg;
-  return translate(staysBelow ? 'missingEvent.staysBelow' : 'missingEvent.staysAbove', {
-    angle: formatThreshold(elevationDeg),
-  });
+  const threshold = findThreshold(eventType);
+  const elevationDeg = threshold?.elevationDeg ?? 0;
+  const angle = formatThreshold(elevationDeg);
+  if (day.elevationRange.maxDeg < elevationDeg)
+    return translate('missingEvent.staysBelow', { angle });
+  const sinksLater = threshold && day.events[threshold.setting];
+  return translate(sinksLater ? 'missingEvent.alreadyAbove' : 'missingEvent.staysAbove', { angle });
 }
 
 /** A time range, or for an interval of more than a day, the part of it that concerns `day`. */

@@ -26,10 +26,10 @@ function getDayPeriodSuffix(hour: number): string {
 }
 
 function getTimeParts(instant: Date, { timeZoneId, use24h }: ClockFormat): [string, string] {
-  // Historical offsets have seconds, so the wall clock is rounded rather than the instant.
-  const wallClock = roundToMinute(new Date(getMinuteOfDay(timeZoneId, instant) * MS_PER_MINUTE));
-  const hour = wallClock.getUTCHours();
-  const minute = padTwoDigits(wallClock.getUTCMinutes());
+  // Historical offsets have seconds, which the second rounding drops.
+  const minuteOfDay = Math.round(getMinuteOfDay(timeZoneId, roundToMinute(instant)));
+  const hour = Math.floor(minuteOfDay / 60) % 24;
+  const minute = padTwoDigits(minuteOfDay % 60);
   return use24h
     ? [`${padTwoDigits(hour)}:${minute}`, '']
     : [`${hour % 12 || 12}:${minute}`, getDayPeriodSuffix(hour)];

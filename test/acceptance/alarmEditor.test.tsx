@@ -8,6 +8,7 @@ import {
   openAlarmEditor,
   openTab,
   pickDate,
+  runAccessibilityAction,
   tapControl,
 } from './userActions';
 import { PARIS } from '../fixtures/locations';
@@ -39,6 +40,11 @@ it('saves a silent weekday alarm with a label', async () => {
 
 it.each([
   ['the slider', () => moveSlider('Offset', 0.75), '1 h 30 min after sunset'],
+  [
+    'a screen reader',
+    () => runAccessibilityAction('Offset', 'increment', 'adjustable'),
+    '5 min after sunset',
+  ],
   ['the stepper', () => tapControl('Five minutes earlier'), '5 min before sunset'],
   ['a typed sign', () => fillField('Offset in minutes', '+12'), '12 min after sunset'],
 ])('sets the offset with %s', async (_, setOffset, expectedTitle) => {
@@ -55,6 +61,17 @@ it('opens prefilled from the bell of an event on Today', async () => {
   await tapControl('Set an alarm: Civil dusk');
 
   expect(screen.getByText('At civil dusk')).toBeOnTheScreen();
+});
+
+it('keeps the weekdays on screen when the last one is cleared', async () => {
+  const mondays = 1 << 1;
+  await launchApp({ stored: { places, alarms: [createAlarm({ repeatDays: mondays })] } });
+  await openTab('Alarms');
+  await tapControl('At sunset');
+
+  await tapControl('Monday', 'checkbox');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(7);
 });
 
 it('replaces an edited alarm', async () => {

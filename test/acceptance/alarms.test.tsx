@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ONCE } from '@/domain/alarms';
 
 import { launchApp } from './app';
-import { openTab, runRowAction, tapControl } from './userActions';
+import { openTab, runAccessibilityAction, tapControl } from './userActions';
 import { LONGYEARBYEN, PARIS } from '../fixtures/locations';
 import { createAlarm, createFix, createPlace } from '../fixtures/records';
 
@@ -77,7 +77,7 @@ it('shows the age of the fix that a permissionBlocked alarm uses', async () => {
 it('deletes an alarm after confirmation', async () => {
   const { scheduler } = await openAlarms();
 
-  await runRowAction('At sunset', 'Delete');
+  await runAccessibilityAction('At sunset', 'Delete');
   await tapControl('Delete alarm');
 
   expect(screen.getByText('No alarms yet')).toBeOnTheScreen();

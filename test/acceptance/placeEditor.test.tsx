@@ -60,6 +60,16 @@ it.each([
   expectFields('Sydney', '33.8679', '151.2073');
 });
 
+it('keeps the zone of a search result when a nearby coordinate is typed', async () => {
+  await launchEditor();
+  await fillField('Search for a city', 'yuma, arizona');
+  await tapControl('Yuma');
+
+  await typeIntoField('Latitude', '32.72');
+
+  expect(screen.getByText('Phoenix time, UTC−7')).toBeOnTheScreen();
+});
+
 it('drops the pin where the map is tapped', async () => {
   await launchEditor({ location: { foreground: 'denied' } });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp, runTimers } from './app';
-import { chooseOption, fillField, runRowAction, tapControl } from './userActions';
+import { chooseOption, fillField, runAccessibilityAction, tapControl } from './userActions';
 import { PARIS, SYDNEY } from '../fixtures/locations';
 import { createAlarm, createPlace, createSettings } from '../fixtures/records';
 
@@ -44,7 +44,7 @@ it('opens a tapped place on Today, also after a restart', async () => {
 it('renames a place in its pending notifications', async () => {
   const { scheduler } = await openPlaces();
 
-  await runRowAction('Paris', 'Rename');
+  await runAccessibilityAction('Paris', 'Rename');
   await fillField('Name', ' Home ');
   await tapControl('Save name');
 
@@ -54,7 +54,7 @@ it('renames a place in its pending notifications', async () => {
 describe('deleting a place that an alarm uses', () => {
   async function startDelete() {
     const app = await openPlaces();
-    await runRowAction('Paris', 'Delete');
+    await runAccessibilityAction('Paris', 'Delete');
     return app;
   }
 

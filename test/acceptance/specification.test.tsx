@@ -11,7 +11,7 @@ import {
   openTab,
   performGesture,
   pickDate,
-  runRowAction,
+  runAccessibilityAction,
   tapControl,
 } from './userActions';
 import { GRANVILLE, PARIS } from '../fixtures/locations';
@@ -177,7 +177,7 @@ it('9. deletes nothing until the user decides about the alarms of a place', asyn
   const storedItems = new Map(storage.items);
   await openTab('Places');
 
-  await runRowAction('Paris', 'Delete');
+  await runAccessibilityAction('Paris', 'Delete');
 
   expect(screen.getByText(/^One alarm uses this place/)).toBeOnTheScreen();
   expect(storage.items).toEqual(storedItems);

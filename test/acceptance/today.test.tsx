@@ -46,6 +46,16 @@ describe('date', () => {
     expect(screen.getByText('Fri 21 Mar')).toBeOnTheScreen();
   });
 
+  it('keeps rolling over after a selected date has become today', async () => {
+    const { setTime } = await launchApp();
+    await tapControl('Next day');
+
+    await setTime('2025-03-21T12:00+01:00');
+    await setTime('2025-03-22T12:00+01:00');
+
+    expect(screen.getByText('Sat 22 Mar')).toBeOnTheScreen();
+  });
+
   it('replaces the countdown with the day length on another date', async () => {
     await launchApp();
 

@@ -1,16 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { runTimers } from './app';
 
 /** Prefers the last match, which is in the topmost sheet or screen. */
-export async function tapControl(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+export async function tapControl(name, role = 'button', scope = screen) {
+  fireEvent.press(scope.getAllByRole(role, { name }).at(-1));
   await runTimers();
 }
 
 export function openTab(name) {
-  return tapControl(name, 'tab');
+  return tapControl(
+    name,
+    Platform.OS === 'ios' ? 'button' : 'tab',
+    within(screen.getByTestId('tab-bar')),
+  );
 }
 
 export function chooseOption(name) {
@@ -35,14 +40,14 @@ export async function typeIntoField(label, text) {
 }
 
 export async function moveSlider(label, fraction) {
-  const slider = screen.getByLabelText(label);
+  const slider = within(screen.getByLabelText(label)).getByTestId('slider');
   const { minimumValue, maximumValue } = slider.props;
   fireEvent(slider, 'valueChange', minimumValue + fraction * (maximumValue - minimumValue));
   await runTimers();
 }
 
-export async function runRowAction(name, actionName) {
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+export async function runAccessibilityAction(name, actionName, role = 'button') {
+  fireEvent(screen.getByRole(role, { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
   await runTimers();

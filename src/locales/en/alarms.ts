@@ -25,6 +25,7 @@ export const alarms = {
   paused: 'Paused',
   edit: 'Edit',
   noEventUntil: 'No %{event} until %{date}',
+  noEventOnDaysUntil: 'No %{event} on these days until %{date}',
   noEventAhead: 'No %{event} on these days in the next three years',
   noLocation: 'Not set: your location is not known yet',
   noPlace: 'Not set: its place is missing. Tap to choose one.',
@@ -73,7 +74,7 @@ export const delivery = {
 export const placeOptions = {
   currentHint: 'Saves where you are now as a place',
   follow: 'Follow my location',
-  followHint: 'Moves with you, using your location even when Sunchime is closed',
+  followHint: 'Uses your location even when Sunchime is closed, and more battery',
 };
 
 export const alarmEditor = {

@@ -5,6 +5,8 @@ export const golden = {
   timeLeft: '%{duration} left',
   beginsIn: 'Begins in %{duration}',
   over: 'Over for today',
+  otherNext: 'The next one begins in %{duration}',
+  otherNow: 'The light is golden now, for %{duration}',
   returns: 'Returns %{date}',
   duration: '%{duration} of golden light',
   none: 'No golden hour',

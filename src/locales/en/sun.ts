@@ -41,6 +41,7 @@ export const missingEvent = {
   staysUp: 'The sun stays up',
   staysDown: 'The sun stays down',
   alreadyUp: 'The sun is still up from the day before',
+  alreadyAbove: 'The sun is already above %{angle}',
   staysAbove: 'The sun stays above %{angle}',
   staysBelow: 'The sun stays below %{angle}',
 };

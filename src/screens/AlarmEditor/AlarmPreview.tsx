@@ -66,7 +66,7 @@ function Occurrences({
     const reason =
       draft.repeatDays === ONCE
         ? translate('alarmEditor.previewPassed')
-        : formatMissingOccurrence(draft.eventType, null, today);
+        : formatMissingOccurrence(draft, null, today);
     return <Note icon="time-outline" text={reason} color="onSky" />;
   }
 
@@ -75,7 +75,7 @@ function Occurrences({
       {skipsMissingEvent(rule, query, next.date) && (
         <Note
           icon="time-outline"
-          text={formatMissingOccurrence(draft.eventType, next.date, today)}
+          text={formatMissingOccurrence(draft, next.date, today)}
           color="onSky"
         />
       )}

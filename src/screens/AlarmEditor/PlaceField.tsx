@@ -30,11 +30,13 @@ export function PlaceField(): ReactElement {
   );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  // A place that is added while the editor is open was added for this alarm.
-  const placeCountRef = useRef(places.length);
+  // The index at which the place that the user adds from this field will appear.
+  const addedPlaceIndexRef = useRef(Infinity);
   useEffect(() => {
-    if (places.length > placeCountRef.current) field.onChange(places[places.length - 1].id);
-    placeCountRef.current = places.length;
+    const addedPlace = places.at(addedPlaceIndexRef.current);
+    if (!addedPlace) return;
+    addedPlaceIndexRef.current = Infinity;
+    field.onChange(addedPlace.id);
   }, [places, field]);
 
   const options = [
@@ -51,6 +53,7 @@ export function PlaceField(): ReactElement {
 
   function addPlace(): void {
     setIsSheetOpen(false);
+    addedPlaceIndexRef.current = places.length;
     navigation.navigate('PlaceEditor');
   }
 

@@ -22,6 +22,8 @@ import { useAlarmField, useFormLocation } from './useAlarmField';
 
 const SCHEDULES = ['repeating', 'once'] as const;
 
+type Schedule = (typeof SCHEDULES)[number];
+
 function WeekdayPicker({
   repeatDays,
   onChange,
@@ -94,7 +96,15 @@ function TargetDateField(): ReactElement {
 export function RepeatField(): ReactElement {
   const styles = useStyles();
   const { field } = useAlarmField('repeatDays');
-  const schedule = field.value === ONCE ? 'once' : 'repeating';
+  const { field: dateField } = useAlarmField('targetDate');
+  // Separate from `repeatDays`, so that clearing the last weekday does not hide the weekdays.
+  const [schedule, setSchedule] = useState<Schedule>(field.value === ONCE ? 'once' : 'repeating');
+
+  function changeSchedule(newSchedule: Schedule): void {
+    setSchedule(newSchedule);
+    dateField.onChange(null);
+    field.onChange(newSchedule === 'once' ? ONCE : EVERY_DAY);
+  }
 
   return (
     <Card style={styles.card}>
@@ -103,7 +113,7 @@ export function RepeatField(): ReactElement {
         values={SCHEDULES}
         selectedValue={schedule}
         getLabel={(value) => translate(`alarmEditor.schedules.${value}`)}
-        onChange={(value) => field.onChange(value === 'once' ? ONCE : EVERY_DAY)}
+        onChange={changeSchedule}
       />
       {schedule === 'once' ? (
         <TargetDateField />

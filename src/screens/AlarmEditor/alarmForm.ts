@@ -7,6 +7,7 @@ import {
   computeOccurrences,
   EVERY_DAY,
   MAX_ALARM_LABEL_LENGTH,
+  type OccurrenceQuery,
   type OffsetDirection,
   type OffsetError,
   ONCE,
@@ -14,6 +15,7 @@ import {
 } from '@/domain/alarms';
 import { normalizeName } from '@/domain/normalizeName';
 import { EVENT_TYPES } from '@/domain/solar';
+import { getLocalDate } from '@/domain/time';
 import { translate } from '@/locales';
 import type { AlarmEditorParams } from '@/navigation/routes';
 import {
@@ -79,6 +81,19 @@ export function toAlarmDraft({ offset, ...values }: AlarmFormValues): AlarmDraft
   return { ...values, offsetMin: getPreviewOffsetMin(offset) };
 }
 
+function hasTargetDatePassed(draft: AlarmDraft, query: OccurrenceQuery): boolean {
+  const { repeatDays, targetDate } = draft;
+  if (repeatDays !== ONCE || !targetDate) return false;
+
+  const [next] = computeOccurrences(
+    { ...draft, lastFiredDate: null },
+    { ...query, occurrenceCount: 1 },
+  );
+  // A date without the event skips ahead, which must not rescue a date in the past.
+  const isPastDate = targetDate < getLocalDate(query.location.timeZoneId, query.now);
+  return !next || (isPastDate && next.date !== targetDate);
+}
+
 /** Adds the rules that depend on the places and the time at the moment of validation. */
 export function createAlarmFormSchema(getState: () => AppState): typeof fieldsSchema {
   return fieldsSchema.superRefine((values, context) => {
@@ -92,12 +107,7 @@ export function createAlarmFormSchema(getState: () => AppState): typeof fieldsSc
       });
     }
 
-    const rule = { ...toAlarmDraft(values), lastFiredDate: null };
-    const hasPassed =
-      location &&
-      values.repeatDays === ONCE &&
-      computeOccurrences(rule, { location, now: state.now, occurrenceCount: 1 }).length === 0;
-    if (hasPassed) {
+    if (location && hasTargetDatePassed(toAlarmDraft(values), { location, now: state.now })) {
       context.addIssue({
         code: 'custom',
         path: ['targetDate'],

@@ -53,7 +53,7 @@ function FallbackNote({
 }
 
 export function AlarmStatus({ alarm }: { alarm: Alarm }): ReactElement {
-  const { enabled, placeId, state, eventType, nextFireAt, nextOccurrenceDate } = alarm;
+  const { enabled, placeId, state, nextFireAt, nextOccurrenceDate } = alarm;
   const location = useAppState((appState) => selectAlarmLocation(appState, placeId));
 
   if (!enabled)
@@ -76,7 +76,7 @@ export function AlarmStatus({ alarm }: { alarm: Alarm }): ReactElement {
       {state === 'noEvent' || !nextFireAt ? (
         <AppText variant="subheadMedium" color="textMuted">
           {formatMissingOccurrence(
-            eventType,
+            alarm,
             nextOccurrenceDate,
             getLocalDate(timeZoneId, alarm.lastComputedAt),
           )}

@@ -16,7 +16,10 @@ function formatScheduleNote(state: AppState): string | null {
     !alarms.some(({ nextFireAt }) => nextFireAt)
   )
     return null;
-  if (!scheduleExpiresAt) return translate('alarms.allSet');
+  if (!scheduleExpiresAt) {
+    const isAnyUnset = alarms.some(({ enabled, nextFireAt }) => enabled && !nextFireAt);
+    return isAnyUnset ? null : translate('alarms.allSet');
+  }
 
   const today = getLocalDate(deviceZoneId, now);
   const lastFullDate = addDays(getLocalDate(deviceZoneId, scheduleExpiresAt), -1);

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, SegmentedControl, StackHeader, TimeText } from '@/components';
-import { DAY_PERIODS, type DayPeriod } from '@/domain/solar';
+import type { Place } from '@/domain/places';
+import { DAY_PERIODS, type DayPeriod, findCurrentGoldenWindow, isUpcoming } from '@/domain/solar';
+import { getMinutesUntil, type Interval } from '@/domain/time';
 import { useIsCompact, useNearestCityName, useNow } from '@/hooks';
 import {
+  formatCountdown,
   formatDay,
   formatGoldenDuration,
   formatGoldenReturn,
@@ -17,6 +20,17 @@ import { SPACING } from '@/theme';
 
 import type { GoldenPeriodProps } from './goldenProps';
 
+/** The status of the current or next window, when that is news beside the displayed one. */
+function formatOtherWindow(place: Place, displayedWindow: Interval, now: Date): string | null {
+  const { start, end } = findCurrentGoldenWindow(place, now);
+  if (start.getTime() === displayedWindow.start.getTime()) return null;
+  if (!isUpcoming(start, now)) {
+    return translate('golden.otherNow', { duration: formatCountdown(getMinutesUntil(end, now)) });
+  }
+  if (isUpcoming(displayedWindow.end, now)) return null;
+  return translate('golden.otherNext', { duration: formatCountdown(getMinutesUntil(start, now)) });
+}
+
 function StatusLine({
   selection: { place, day, isToday },
   goldenHour,
@@ -27,12 +41,14 @@ function StatusLine({
   const summary = goldenWindow
     ? translate('golden.duration', { duration: formatGoldenDuration(goldenWindow) })
     : formatGoldenReturn(place, day);
+  const otherStatus = goldenWindow && isToday && formatOtherWindow(place, goldenWindow, now);
   const lines =
     goldenWindow && isToday ? [summary, formatGoldenStatus(goldenWindow, now)] : [summary];
 
   return (
     <AppText variant="subheadMedium" color="onSky" align="center">
       {useIsCompact() ? lines.join('\n') : joinDetails(...lines)}
+      {otherStatus ? `\n${otherStatus}` : null}
     </AppText>
   );
 }

@@ -1,7 +1,13 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { SkyScreen, StorageBanner } from '@/components';
-import { computeGoldenHour, type DayPeriod, type GoldenHour } from '@/domain/solar';
+import {
+  computeGoldenHour,
+  type DayPeriod,
+  type DaySolar,
+  type GoldenHour,
+  PHASE_RANGES,
+} from '@/domain/solar';
 import { type SelectionProps, useIsUpcoming, useSelection, useShowDate } from '@/hooks';
 import type { RootScreenProps } from '@/navigation/routes';
 
@@ -13,7 +19,12 @@ import { ReminderCard } from './ReminderCard';
 import { WindowCard } from './WindowCard';
 
 /** The only period to show when the day does not have two separate windows. */
-function findSolePeriod({ morning, evening, isMerged }: GoldenHour): DayPeriod | null {
+function findSolePeriod(
+  { morning, evening, isMerged }: GoldenHour,
+  day: DaySolar,
+): DayPeriod | null {
+  // After a summer without golden light, the first window begins in the evening.
+  if (day.elevationRange.minDeg > PHASE_RANGES.golden.maxDeg) return 'evening';
   if (isMerged || !evening) return 'morning';
   return morning ? null : 'evening';
 }
@@ -32,7 +43,7 @@ function GoldenHourContent({
   const [chosenPeriod, setChosenPeriod] = useState(
     initialPeriod ?? (isMorningNext ? 'morning' : 'evening'),
   );
-  const solePeriod = findSolePeriod(goldenHour);
+  const solePeriod = findSolePeriod(goldenHour, day);
   const period = solePeriod ?? chosenPeriod;
   const goldenWindow = goldenHour[period];
   const periodProps = { selection, goldenHour, period };

@@ -11,6 +11,8 @@ import {
 export interface CoordinateInput {
   text: string;
   isNegative: boolean;
+  /** True when the user set `isNegative` with the toggle. */
+  isToggled?: boolean;
 }
 
 export type PositionInput = Record<Axis, CoordinateInput>;
@@ -19,10 +21,24 @@ export function toCoordinateInput(value: number): CoordinateInput {
   return { text: String(Number(Math.abs(value).toFixed(6))), isNegative: value < 0 };
 }
 
-/** A typed sign or letter sets the toggle, and deleting it resets the toggle. */
+function differsByOneCharacter(first: string, second: string): boolean {
+  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
+  return [...longer].some(
+    (_, index) => longer.slice(0, index) + longer.slice(index + 1) === shorter,
+  );
+}
+
+/**
+ * A typed sign or letter sets the toggle. Without one, a new number is north or east unless the
+ * user has pressed the toggle, and a corrected number keeps the hemisphere of the pin.
+ */
 export function applyTypedText(input: CoordinateInput, text: string): CoordinateInput {
-  const wasTyped = parseIsNegative(input.text) !== null;
-  return { text, isNegative: parseIsNegative(text) ?? (input.isNegative && !wasTyped) };
+  const isTypedNegative = parseIsNegative(text);
+  if (isTypedNegative !== null) return { text, isNegative: isTypedNegative };
+
+  const isCorrection =
+    text !== '' && parseIsNegative(input.text) === null && differsByOneCharacter(input.text, text);
+  return input.isToggled || isCorrection ? { ...input, text } : { text, isNegative: false };
 }
 
 /** Removes a typed sign or letter, which would contradict the toggle. */
@@ -30,7 +46,7 @@ export function toggleHemisphere(input: CoordinateInput, axis: Axis): Coordinate
   const result = parseCoordinate(input.text, axis);
   const hasMarker = parseIsNegative(input.text) !== null;
   const { text } = hasMarker && 'value' in result ? toCoordinateInput(result.value) : input;
-  return { text, isNegative: !input.isNegative };
+  return { text, isNegative: !input.isNegative, isToggled: true };
 }
 
 /** The valid pair in either field, if any. It overrides the other field. */

@@ -10,7 +10,12 @@ import {
 } from '@/domain/places';
 import { translate } from '@/locales';
 
-import { parseAxis, parsePosition, toCoordinateInput } from './coordinateInput';
+import {
+  type CoordinateInput,
+  parseAxis,
+  parsePosition,
+  toCoordinateInput,
+} from './coordinateInput';
 
 export const AXES = ['latitude', 'longitude'] as const;
 
@@ -20,7 +25,7 @@ export const placeNameSchema = z
   .min(1, translate('placeEditor.errors.nameEmpty'))
   .max(MAX_PLACE_NAME_LENGTH, translate('placeEditor.errors.nameTooLong'));
 
-const coordinateInputSchema = z.object({ text: z.string(), isNegative: z.boolean() });
+const coordinateInputSchema = z.custom<CoordinateInput>();
 
 const fieldsSchema = z.object({
   name: placeNameSchema,

@@ -24,8 +24,11 @@ export interface PositionActions {
 export function usePositionActions(): PositionActions {
   const { getValues, setValue, clearErrors } = useFormContext<PlaceFormValues>();
   const suggestedNameRef = useRef(getValues('name'));
-  /** Where the chosen zone applies. The boundary table may be wrong there, so it survives a nudge. */
-  const zonePositionRef = useRef(parsePosition(getValues()));
+  // The boundary table may be wrong where a zone was chosen, so the choice applies near there.
+  const zoneChoiceRef = useRef({
+    position: parsePosition(getValues()),
+    timeZoneId: getValues('chosenZoneId'),
+  });
 
   return useMemo(() => {
     function setField<Name extends keyof PlaceFormValues>(
@@ -43,7 +46,7 @@ export function usePositionActions(): PositionActions {
     }
 
     function chooseZone(timeZoneId: string | null): void {
-      zonePositionRef.current = parsePosition(getValues());
+      zoneChoiceRef.current = { position: parsePosition(getValues()), timeZoneId };
       setField('chosenZoneId', timeZoneId);
     }
 
@@ -51,8 +54,9 @@ export function usePositionActions(): PositionActions {
       const position = parsePosition(getValues());
       if (!position) return;
       suggestName(suggestPlaceName(position));
-      if (zonePositionRef.current && !isSamePlace(zonePositionRef.current, position))
-        chooseZone(null);
+      const choice = zoneChoiceRef.current;
+      const isChoiceNearby = !choice.position || isSamePlace(choice.position, position);
+      setField('chosenZoneId', isChoiceNearby ? choice.timeZoneId : null);
     }
 
     function setPosition(position: Coordinates): void {

@@ -5,7 +5,7 @@ import {
   AppText,
   Card,
   Column,
-  ControlText,
+  EventTime,
   Icon,
   LightBar,
   Row,
@@ -28,7 +28,6 @@ import {
   formatClock,
   formatPolarState,
   formatSunTimes,
-  formatTime,
   joinDetails,
 } from '@/locales';
 import { selectActivePlace } from '@/store';
@@ -54,6 +53,7 @@ export function PlaceCard({ place, details, ...pressProps }: PlaceCardProps): Re
   const phase = useLightPhase(place);
   const isSelected = useAppState((state) => selectActivePlace(state)?.id === place.id);
   const day = useMemo(() => computeDaySolar(place, today), [place, today]);
+  const timeProps = { day, clockFormat, variant: 'subheadMedium', color: 'onSky' } as const;
 
   return (
     <Touchable aria-selected={isSelected} {...pressProps}>
@@ -73,18 +73,14 @@ export function PlaceCard({ place, details, ...pressProps }: PlaceCardProps): Re
             {joinDetails(formatPolarState(day), details)}
           </AppText>
         </Column>
-        <Row gap="xs" aria-label={formatSunTimes(day, clockFormat)}>
+        <Row gap="xs" collapsable={false} aria-label={formatSunTimes(day, clockFormat)}>
           <Icon name="arrow-up" size={14} color="onSky" />
-          <ControlText variant="subheadMedium" color="onSky" isTabular>
-            {formatTime(day.events.sunrise, clockFormat)}
-          </ControlText>
+          <EventTime eventType="sunrise" {...timeProps} />
           <Row isFlexible style={styles.bar}>
             <LightBar day={day} />
           </Row>
           <Icon name="arrow-down" size={14} color="onSky" />
-          <ControlText variant="subheadMedium" color="onSky" isTabular>
-            {formatTime(day.events.sunset, clockFormat)}
-          </ControlText>
+          <EventTime eventType="sunset" {...timeProps} />
         </Row>
       </Card>
     </Touchable>

@@ -10,6 +10,9 @@ import { translate } from '@/locales';
 
 import { placeNameSchema } from '../PlaceEditor/placeForm';
 
+/** Android opens no keyboard until the sheet's window has the focus. */
+const FOCUS_DELAY_MS = 100;
+
 const renameSchema = z.object({ name: placeNameSchema });
 
 export function RenameSheet({
@@ -31,13 +34,16 @@ export function RenameSheet({
   });
 
   return (
-    <Sheet title={translate('places.renameSheet.title')} onClose={onClose}>
+    <Sheet
+      title={translate('places.renameSheet.title')}
+      onClose={onClose}
+      onShow={() => setTimeout(() => form.setFocus('name'), FOCUS_DELAY_MS)}
+    >
       <SheetBody>
         <FormProvider {...form}>
           <FormTextField
             name="name"
             label={translate('placeEditor.name')}
-            autoFocus
             autoCapitalize="words"
             onSubmitEditing={() => saveName()}
           />

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { ControlText, LightBar, ListCard, Row, Touchable } from '@/components';
+import { ControlText, EventTime, LightBar, ListCard, Row, Touchable } from '@/components';
 import { computeFollowingDays } from '@/domain/solar';
 import type { LocalDate } from '@/domain/time';
 import { type SelectionProps, useIsCompact } from '@/hooks';
@@ -28,8 +28,7 @@ export const ComingDays = memo(function ComingDays({
   const dateStyle = { width: 58 * textScale };
   const timeProps = {
     variant: clockFormat.use24h ? 'subhead' : 'caption',
-    isTabular: true,
-    align: 'right',
+    clockFormat,
     style: { width: (clockFormat.use24h ? 45 : 62) * textScale },
   } as const;
 
@@ -53,9 +52,9 @@ export const ComingDays = memo(function ComingDays({
               <ControlText variant="subheadMedium" style={dateStyle}>
                 {formatDate(day.date, 'weekdayDay')}
               </ControlText>
-              <ControlText {...timeProps}>{sunrise}</ControlText>
+              <EventTime day={day} eventType="sunrise" {...timeProps} />
               {!isBarBelow && <LightBar day={day} />}
-              <ControlText {...timeProps}>{sunset}</ControlText>
+              <EventTime day={day} eventType="sunset" {...timeProps} />
             </Row>
             {isBarBelow && (
               <Row>
