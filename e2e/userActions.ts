@@ -20,7 +20,7 @@ export async function dragElement(locator: Locator, deltaX: number, deltaY = 0) 
   const { mouse } = locator.page();
   await mouse.move(x + width / 2, y + height / 2);
   await mouse.down();
-  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
+  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 50 });
   await mouse.up();
 }
 
