@@ -1,9 +1,9 @@
 import type { ZonedLocation } from '../places';
 import {
+  computeDaySolar,
   computeDaySolarByIndex,
   type DaySolar,
   findDayIndexAt,
-  findDayIndexOn,
   iterateDaysInRange,
 } from '../solar';
 import { addMinutes, getWeekday, type LocalDate, roundToMinute } from '../time';
@@ -52,7 +52,7 @@ export function* iterateOccurrences(
   const targetDate = getTargetDate(rule);
   // A positive offset can move the previous solar day's fire time past `now`.
   const startIndex = targetDate
-    ? findDayIndexOn(location, targetDate)
+    ? computeDaySolar(location, targetDate).index
     : findDayIndexAt(location.longitude, now) - 1;
 
   let previousDate: LocalDate | null = null;

@@ -17,7 +17,13 @@ import {
   toSine,
 } from './elevationCurve';
 import { type CrossingType, type ElevationRange, THRESHOLDS } from './events';
-import { findDayIndexOn, getSolarDayStart, getSolarNoon, toCurveTime, toInstant } from './transits';
+import {
+  estimateDayIndexOn,
+  getSolarDayStart,
+  getSolarNoon,
+  toCurveTime,
+  toInstant,
+} from './transits';
 
 const THRESHOLD_SINES = THRESHOLDS.map(({ elevationDeg }) => toSine(elevationDeg));
 const SUNRISE_LEVEL = THRESHOLDS.findIndex(({ rising }) => rising === 'sunrise') + 1;
@@ -160,5 +166,7 @@ export function computeDaySolarByIndex(location: ZonedLocation, index: number): 
 
 /** The solar day whose noon falls on `date`, or the next one if the zone skipped `date`. */
 export function computeDaySolar(location: ZonedLocation, date: LocalDate): DaySolar {
-  return computeDaySolarByIndex(location, findDayIndexOn(location, date));
+  let day = computeDaySolarByIndex(location, estimateDayIndexOn(location, date));
+  while (day.date < date) day = computeDaySolarByIndex(location, day.index + 1);
+  return day;
 }

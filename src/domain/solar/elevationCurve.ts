@@ -51,14 +51,13 @@ export function getHourAngleRad(curve: ElevationCurve, time: number): number {
   return RADIANS_PER_DAY * (time - curve.meanNoonTime + equationOfTimeDays);
 }
 
+/** The hot path: `evaluatePolynomial` is written out, because an interpreter does not inline it. */
 export function getSine(curve: ElevationCurve, time: number): number {
-  const { sinDeclination, cosDeclination } = curve.ephemeris;
-  return (
-    curve.sinLatitude * evaluatePolynomial(sinDeclination, time) +
-    curve.cosLatitude *
-      evaluatePolynomial(cosDeclination, time) *
-      Math.cos(getHourAngleRad(curve, time))
-  );
+  const { sinDeclination: sin, cosDeclination: cos } = curve.ephemeris;
+  const sinDeclination = sin.constant + time * (sin.linear + time * sin.quadratic);
+  const cosDeclination = cos.constant + time * (cos.linear + time * cos.quadratic);
+  const cosHourAngle = Math.cos(getHourAngleRad(curve, time));
+  return curve.sinLatitude * sinDeclination + curve.cosLatitude * cosDeclination * cosHourAngle;
 }
 
 /**

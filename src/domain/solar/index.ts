@@ -6,5 +6,5 @@ export * from './goldenHour';
 export * from './lightPhases';
 export * from './seasons';
 export * from './sunPosition';
-export { findDayIndexAt, findDayIndexOn } from './transits';
+export { findDayIndexAt } from './transits';
 export * from './yearLight';

@@ -7,7 +7,6 @@ import {
   EVENT_TYPES,
   findCurrentGoldenWindow,
   findDayIndexAt,
-  findDayIndexOn,
   findThreshold,
   getLightPhase,
   getPhaseIntervals,
@@ -83,6 +82,21 @@ it('starts each solar day at the end of the previous one', () => {
   );
 });
 
+it('returns the first solar day whose noon is on or after the date, in any zone', () => {
+  const anyZoneId = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
+
+  fc.assert(
+    fc.property(anyLocation, anyZoneId, anyDate, (position, timeZoneId, date) => {
+      const location = { ...position, timeZoneId };
+      const day = computeDaySolar(location, date);
+      const previousDay = computeDaySolarByIndex(location, day.index - 1);
+
+      expect(previousDay.date < date && date <= day.date).toBe(true);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 it('finds the solar day that contains an instant', () => {
   fc.assert(
     fc.property(anyLocation, anyInstant, (location, instant) => {
@@ -102,7 +116,7 @@ it('finds the same sunrise or sunset by skipping days as by visiting each one', 
 
   fc.assert(
     fc.property(createLocations(66, 90), anyDate, (location, date) => {
-      const startIndex = findDayIndexOn(location, date);
+      const startIndex = computeDaySolar(location, date).index;
       let expectedIndex = startIndex;
       while (computeDaySolarByIndex(location, expectedIndex).polar !== 'none') expectedIndex += 1;
 

@@ -1,8 +1,17 @@
 // A solar day runs from one lower transit to the next. Its index is the epoch day, in UT, of its
 // mean noon.
 import type { ZonedLocation } from '../places/place';
-import { getLocalDate, type LocalDate, MS_PER_DAY, toEpochDay } from '../time';
+import {
+  getUtcOffsetMinutes,
+  type LocalDate,
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+} from '../time';
 import { evaluatePolynomial, getEphemeris } from './ephemeris';
+
+/** Covers the equation of time and a daylight-saving change. */
+const ESTIMATE_MARGIN_MS = 3 * MS_PER_HOUR;
 
 /** Converts `time`, in days from 12:00 UT of `dayIndex`. */
 export function toInstant(dayIndex: number, time: number): Date {
@@ -35,10 +44,13 @@ export function findDayIndexAt(longitude: number, instant: Date): number {
   return instant < getSolarDayStart(longitude, meanIndex + 1) ? meanIndex : meanIndex + 1;
 }
 
-/** Index of the first solar day whose noon falls on or after `date` in the location's zone. */
-export function findDayIndexOn({ longitude, timeZoneId }: ZonedLocation, date: LocalDate): number {
-  // Zones across the date line are up to 26 h ahead of their mean solar time.
-  let dayIndex = toEpochDay(date) - 2;
-  while (getLocalDate(timeZoneId, getSolarNoon(longitude, dayIndex)) < date) dayIndex += 1;
-  return dayIndex;
+/** Index of the solar day of `date`, or of the one before it where solar noon is near midnight. */
+export function estimateDayIndexOn(
+  { longitude, timeZoneId }: ZonedLocation,
+  date: LocalDate,
+): number {
+  const utcMidnight = new Date(date);
+  const midnightMs =
+    utcMidnight.getTime() - getUtcOffsetMinutes(timeZoneId, utcMidnight) * MS_PER_MINUTE;
+  return Math.ceil((midnightMs - ESTIMATE_MARGIN_MS) / MS_PER_DAY + longitude / 360 - 0.5);
 }
