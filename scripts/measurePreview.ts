@@ -1,5 +1,5 @@
-// Times interactions in the exported preview with the CPU throttled 4x. Each figure is the browser's
-// own Event Timing duration: from the input to the next painted frame, in steps of 8 ms.
+// Times interactions in the exported preview with the CPU throttled 4x, by the browser's Event
+// Timing: the time in the handlers, and the time from the input to the next painted frame.
 import { type Browser, chromium, type Page } from '@playwright/test';
 
 import { createRange } from '@/domain/math';
@@ -13,14 +13,18 @@ import { startPreviewServer } from './previewServer';
 const CPU_THROTTLING_RATE = 4;
 const TABS = ['Almanac', 'Alarms', 'Places', 'Settings', 'Today'];
 
-declare const eventDurationsMs: number[];
+declare const eventTimings: { scriptMs: number; paintMs: number }[];
 declare const firstFrameMs: number | undefined;
 
 const PAGE_PROBE = `
-  window.eventDurationsMs = [];
+  window.eventTimings = [];
   window.firstFrameMs = undefined;
   new PerformanceObserver((list) => {
-    eventDurationsMs.push(...list.getEntries().filter((entry) => entry.interactionId).map((entry) => entry.duration));
+    for (const { name, processingStart, processingEnd, duration } of list.getEntries()) {
+      // The input event is dispatched inside keypress, which would count its time again.
+      if (name === 'keypress') continue;
+      eventTimings.push({ scriptMs: processingEnd - processingStart, paintMs: duration });
+    }
   }).observe({ type: 'event', durationThreshold: ${FRAME_MS} });
   new PerformanceObserver((list) => {
     firstFrameMs ??= list.getEntriesByName('first-contentful-paint')[0]?.startTime;
@@ -38,16 +42,20 @@ async function measureInteractions<Input>(
   inputs: readonly Input[],
   interact: (input: Input) => Promise<void>,
 ): Promise<void> {
-  const durationsMs: number[] = [];
+  const scriptDurationsMs: number[] = [];
+  const paintDurationsMs: number[] = [];
   for (const input of inputs) {
     await waitUntilIdle(page);
-    await page.evaluate(() => eventDurationsMs.splice(0));
+    await page.evaluate(() => eventTimings.splice(0));
     await interact(input);
     await waitUntilIdle(page);
+    const timings = await page.evaluate(() => eventTimings);
+    scriptDurationsMs.push(timings.reduce((totalMs, { scriptMs }) => totalMs + scriptMs, 0));
     // The browser reports no event that is faster than one frame.
-    durationsMs.push(Math.max(FRAME_MS, ...(await page.evaluate(() => eventDurationsMs))));
+    paintDurationsMs.push(Math.max(FRAME_MS, ...timings.map(({ paintMs }) => paintMs)));
   }
-  printTiming(label, summarizeDurations(durationsMs));
+  printTiming(`${label}: script`, summarizeDurations(scriptDurationsMs));
+  printTiming(`${label}: to paint`, summarizeDurations(paintDurationsMs));
 }
 
 async function measureTyping(page: Page, fieldName: string, text: string): Promise<void> {

@@ -8,29 +8,33 @@ import { SPACING } from '@/theme';
 
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
+import { Deferred } from './Deferred';
 import { FormScrollView } from './FormScrollView';
 import { ErrorNote } from './Note';
 import { Screen, StackHeader } from './Screen';
 import { Column } from './Stack';
 import { StorageBanner } from './StorageBanner';
-import type { FormSave } from './useFormSave';
+import { type SaveAction, useFormSave } from './useFormSave';
 
-interface FormScreenProps extends PropsWithChildren, FormSave {
+interface FormScreenProps<Output> extends PropsWithChildren {
   title: string;
   saveLabel: string;
+  /** Receives the validated output of the enclosing `FormProvider`. */
+  onSave: SaveAction<Output>;
+  /** Closes the screen without asking about changes. */
+  isDeleted?: boolean;
 }
 
-/** A modal form whose Save button stays above the keyboard. */
-export function FormScreen({
+/** A modal form whose Save button stays above the keyboard. Leaving with changes asks first. */
+export function FormScreen<Output>({
   title,
   saveLabel,
-  isDirty,
-  isSaving,
-  isFinished,
-  error,
   onSave,
+  isDeleted = false,
   children,
-}: FormScreenProps): ReactElement {
+}: FormScreenProps<Output>): ReactElement {
+  const { isDirty, isSaving, isSaved, error, submitForm } = useFormSave(onSave);
+  const isFinished = isSaved || isDeleted;
   const navigation = useNavigation();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -53,14 +57,14 @@ export function FormScreen({
         <StackHeader title={title} exit="cancel" />
         <FormScrollView>
           <StorageBanner />
-          {children}
+          <Deferred>{children}</Deferred>
         </FormScrollView>
         <Column gap="sm" style={[styles.footer, { marginBottom: bottomInset }]}>
           <ErrorNote message={error} />
           <Button
             label={isSaving ? translate('common.saving') : saveLabel}
             isBusy={isSaving || isFinished}
-            onPress={onSave}
+            onPress={submitForm}
           />
         </Column>
       </Screen>

@@ -1,29 +1,27 @@
 import { useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { type FieldValues, useFormContext, useFormState } from 'react-hook-form';
 
 import { translate } from '@/locales';
 import type { EditError } from '@/store';
 
 import { playSuccessHaptic } from './haptics';
 
-export interface FormSave {
-  /** Leaving asks for confirmation. */
+interface FormSave {
   isDirty: boolean;
   isSaving: boolean;
-  /** Closes the screen. */
-  isFinished: boolean;
+  isSaved: boolean;
   /** Shown above Save, where it is visible even when the field at fault is not. */
   error: string | undefined;
-  onSave: () => void;
+  submitForm: () => void;
 }
 
-/** Connects `form` and a store action to the props of `FormScreen`. */
-export function useFormSave<Values extends FieldValues, Output>(
-  { formState, handleSubmit }: UseFormReturn<Values, unknown, Output>,
-  save: (output: Output) => Promise<EditError | null>,
-): FormSave {
+export type SaveAction<Output> = (output: Output) => Promise<EditError | null>;
+
+/** Submits the enclosing `FormProvider` to `save`. A change of its state renders only the caller. */
+export function useFormSave<Output>(save: SaveAction<Output>): FormSave {
+  const { handleSubmit } = useFormContext<FieldValues, unknown, Output>();
   const [outcome, setOutcome] = useState<EditError | 'saved' | null>(null);
-  const { isDirty, isSubmitting, isSubmitted, errors } = formState;
+  const { isDirty, isSubmitting, isSubmitted, errors } = useFormState();
 
   function getError(): string | undefined {
     if (isSubmitted && Object.keys(errors).length > 0) return translate('common.checkFields');
@@ -33,9 +31,9 @@ export function useFormSave<Values extends FieldValues, Output>(
   return {
     isDirty,
     isSaving: isSubmitting,
-    isFinished: outcome === 'saved',
+    isSaved: outcome === 'saved',
     error: getError(),
-    onSave: handleSubmit(async (output) => {
+    submitForm: handleSubmit(async (output) => {
       const editError = await save(output);
       if (!editError) playSuccessHaptic();
       setOutcome(editError ?? 'saved');

@@ -2,12 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { Button, DeleteAlarmSheet, FormScreen, ListCard, useFormSave } from '@/components';
+import { Button, DeleteAlarmSheet, FormScreen, ListCard } from '@/components';
 import { useActions, useGetState } from '@/hooks';
 import { translate } from '@/locales';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { createAlarmFormSchema, createInitialValues, toAlarmDraft } from './alarmForm';
+import {
+  type AlarmFormValues,
+  createAlarmFormSchema,
+  createInitialValues,
+  toAlarmDraft,
+} from './alarmForm';
 import { AlarmPreview } from './AlarmPreview';
 import { EventField } from './EventField';
 import { OffsetField } from './OffsetField';
@@ -26,7 +31,6 @@ export function AlarmEditorScreen({
     resolver: zodResolver(createAlarmFormSchema(getState)),
     mode: 'onChange',
   });
-  const formSave = useFormSave(form, (values) => saveAlarm(toAlarmDraft(values)));
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [isDeleted, setIsDeleted] = useState(false);
 
@@ -38,8 +42,8 @@ export function AlarmEditorScreen({
   return (
     <FormProvider {...form}>
       <FormScreen
-        {...formSave}
-        isFinished={formSave.isFinished || isDeleted}
+        isDeleted={isDeleted}
+        onSave={(values: AlarmFormValues) => saveAlarm(toAlarmDraft(values))}
         title={translate(params.alarmId ? 'alarmEditor.editTitle' : 'alarmEditor.newTitle')}
         saveLabel={translate('alarmEditor.save')}
       >

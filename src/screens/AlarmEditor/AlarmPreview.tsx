@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import {
@@ -106,8 +106,7 @@ function Occurrences({
   );
 }
 
-export function AlarmPreview(): ReactElement {
-  const draft = useWatch({ compute: toAlarmDraft });
+const PreviewCard = memo(function PreviewCard({ draft }: { draft: AlarmDraft }): ReactElement {
   const { location } = useFormLocation();
 
   return (
@@ -123,6 +122,11 @@ export function AlarmPreview(): ReactElement {
       {location && <Occurrences draft={draft} location={location} />}
     </Card>
   );
+});
+
+/** Renders after the field that the user is changing. */
+export function AlarmPreview(): ReactElement {
+  return <PreviewCard draft={useDeferredValue(useWatch({ compute: toAlarmDraft }))} />;
 }
 
 const useStyles = createStyleHook((colors) => ({

@@ -5,9 +5,6 @@ import {
   AppText,
   Card,
   ControlText,
-  DateSheet,
-  IconBadge,
-  LinkRow,
   playSelectionHaptic,
   Row,
   SegmentedControl,
@@ -15,10 +12,11 @@ import {
 } from '@/components';
 import { EVERY_DAY, hasWeekday, listWeekdays, ONCE, toggleWeekday } from '@/domain/alarms';
 import { useServices } from '@/hooks';
-import { formatDay, formatRepeatDays, formatWeekday, translate } from '@/locales';
+import { formatRepeatDays, formatWeekday, translate } from '@/locales';
 import { createStyleHook, RADII, SPACING } from '@/theme';
 
-import { useAlarmField, useFormLocation } from './useAlarmField';
+import { TargetDateField } from './TargetDateField';
+import { useAlarmField } from './useAlarmField';
 
 const SCHEDULES = ['repeating', 'once'] as const;
 
@@ -63,32 +61,6 @@ function WeekdayPicker({
       <AppText variant="captionMedium" color="textMuted" align="center">
         {formatRepeatDays(repeatDays, firstWeekday)}
       </AppText>
-    </>
-  );
-}
-
-function TargetDateField(): ReactElement {
-  const { field, fieldState } = useAlarmField('targetDate');
-  const { today } = useFormLocation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  return (
-    <>
-      <LinkRow
-        leading={<IconBadge icon="calendar" />}
-        title={translate('alarmEditor.date')}
-        value={field.value ? formatDay(field.value, today) : translate('alarmEditor.nextTime')}
-        error={fieldState.error?.message}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <DateSheet
-          date={field.value ?? today}
-          today={today}
-          onSelect={field.onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
     </>
   );
 }

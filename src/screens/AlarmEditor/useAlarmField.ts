@@ -8,11 +8,10 @@ import { selectAlarmLocation } from '@/store';
 
 import type { AlarmFormValues } from './alarmForm';
 
-/** Whether the date has passed depends on most other fields, so each change validates it again. */
 export function useAlarmField<Name extends keyof AlarmFormValues>(
   name: Name,
 ): UseControllerReturn<AlarmFormValues, Name> {
-  return useController<AlarmFormValues, Name>({ name, rules: { deps: 'targetDate' } });
+  return useController<AlarmFormValues, Name>({ name });
 }
 
 interface FormLocation {

@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import {
   Button,
   Column,
+  Deferred,
   DeleteAlarmSheet,
   DeliveryBanner,
   EmptyState,
@@ -79,15 +80,19 @@ export function AlarmsScreen(): ReactElement {
           )
         }
       />
-      <FlatList
-        data={alarms}
-        initialNumToRender={6}
-        contentContainerStyle={useContentStyle('tab')}
-        renderItem={({ item }) => <AlarmCard alarm={item} onDelete={setAlarmToDelete} />}
-        ListHeaderComponent={hasBanner ? Banners : null}
-        ListEmptyComponent={isLoaded ? NoAlarms : null}
-        ListFooterComponent={ScheduleNote}
-      />
+      <Deferred>
+        <FlatList
+          data={alarms}
+          initialNumToRender={5}
+          maxToRenderPerBatch={2}
+          windowSize={5}
+          contentContainerStyle={useContentStyle('tab')}
+          renderItem={({ item }) => <AlarmCard alarm={item} onDelete={setAlarmToDelete} />}
+          ListHeaderComponent={hasBanner ? Banners : null}
+          ListEmptyComponent={isLoaded ? NoAlarms : null}
+          ListFooterComponent={ScheduleNote}
+        />
+      </Deferred>
       {alarmToDelete && (
         <DeleteAlarmSheet
           alarm={alarmToDelete}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Chip, NoLocationScreen, Screen, SelectionBar, TabHeader } from '@/components';
+import { Chip, Deferred, NoLocationScreen, Screen, SelectionBar, TabHeader } from '@/components';
 import { type Selection, type SelectionProps, useContentStyle, useSelection } from '@/hooks';
 import { translate } from '@/locales';
 
@@ -39,12 +39,14 @@ const AlmanacContent = memo(function AlmanacContent({ selection }: SelectionProp
           />
         }
       />
-      <ScrollView contentContainerStyle={useContentStyle('tab')}>
-        <SelectionBar selection={selection} tone="muted" tab="Almanac" />
-        <SunPositionCard selection={selection} />
-        <DayLengthCard selection={selection} />
-        {listSelection && <AlmanacLists selection={listSelection} />}
-      </ScrollView>
+      <Deferred>
+        <ScrollView contentContainerStyle={useContentStyle('tab')}>
+          <SelectionBar selection={selection} tone="muted" tab="Almanac" />
+          <SunPositionCard selection={selection} />
+          <DayLengthCard selection={selection} />
+          {listSelection && <AlmanacLists selection={listSelection} />}
+        </ScrollView>
+      </Deferred>
     </Screen>
   );
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
-import { SkyScreen, StorageBanner } from '@/components';
+import { Deferred, SkyScreen, StorageBanner } from '@/components';
 import {
   computeGoldenHour,
   type DayPeriod,
@@ -64,8 +64,12 @@ function GoldenHourContent({
       )}
       <StorageBanner />
       <ReminderCard {...periodProps} />
-      {goldenWindow && <DirectionCard selection={selection} goldenWindow={goldenWindow} />}
-      {goldenWindow && <NextWindows {...periodProps} onSelect={showDate} />}
+      {goldenWindow && (
+        <Deferred>
+          <DirectionCard selection={selection} goldenWindow={goldenWindow} />
+          <NextWindows {...periodProps} onSelect={showDate} />
+        </Deferred>
+      )}
     </SkyScreen>
   );
 }

@@ -4,7 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { v4 as createId } from 'uuid';
 
-import { Card, FormScreen, FormTextField, useFormSave } from '@/components';
+import { Card, FormScreen, FormTextField } from '@/components';
 import { useActions, useGetState } from '@/hooks';
 import { translate } from '@/locales';
 import { selectActivePlace } from '@/store';
@@ -13,7 +13,7 @@ import { SPACING } from '@/theme';
 import { CitySearch } from './CitySearch';
 import { CoordinateFields } from './CoordinateFields';
 import { MapField } from './MapField';
-import { createInitialValues, placeFormSchema } from './placeForm';
+import { createInitialValues, type PlaceFormOutput, placeFormSchema } from './placeForm';
 import { usePositionActions } from './usePositionActions';
 import { ZoneField } from './ZoneField';
 
@@ -45,12 +45,11 @@ export function PlaceEditorScreen(): ReactElement {
   const [id] = useState(() => createId());
   const [defaultValues] = useState(() => createInitialValues(selectActivePlace(getState())));
   const form = useForm({ defaultValues, resolver: zodResolver(placeFormSchema), mode: 'onBlur' });
-  const formSave = useFormSave(form, (place) => addPlace({ id, ...place }));
 
   return (
     <FormProvider {...form}>
       <FormScreen
-        {...formSave}
+        onSave={(place: PlaceFormOutput) => addPlace({ id, ...place })}
         title={translate('places.add')}
         saveLabel={translate('placeEditor.save')}
       >

@@ -68,6 +68,8 @@ export const placeFormSchema = fieldsSchema
     return position && timeZoneId ? { name: values.name, ...position, timeZoneId } : z.NEVER;
   });
 
+export type PlaceFormOutput = z.output<typeof placeFormSchema>;
+
 /** The pin starts at `origin`, so that there is one to drag. */
 export function createInitialValues(origin: ZonedLocation | null): PlaceFormValues {
   const emptyInput = { text: '', isNegative: false };

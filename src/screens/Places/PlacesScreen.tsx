@@ -5,6 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import {
   Button,
   Column,
+  Deferred,
   IconButton,
   MessageCard,
   Note,
@@ -56,44 +57,47 @@ export function PlacesScreen({ route }: TabScreenProps<'Places'>): ReactElement 
           />
         }
       />
-      <FlatList
-        data={places}
-        initialNumToRender={5}
-        windowSize={5}
-        contentContainerStyle={useContentStyle('tab')}
-        renderItem={({ item }) => (
-          <SavedPlaceRow
-            place={item}
-            onOpen={openPlace}
-            onRename={setPlaceToRename}
-            onDelete={setPlaceToDelete}
-          />
-        )}
-        ListHeaderComponent={
-          <Column gap="md">
-            <StorageBanner />
-            <CurrentLocationCard onOpen={openPlace} />
-            {isLoaded && <SectionTitle>{translate('places.saved')}</SectionTitle>}
-          </Column>
-        }
-        ListEmptyComponent={
-          isLoaded ? (
-            <MessageCard
-              icon="earth"
-              title={translate('places.empty.title')}
-              message={translate('places.empty.message')}
-            >
-              <Button label={translate('location.chooseOnMap')} onPress={openEditor} />
-            </MessageCard>
-          ) : null
-        }
-        ListFooterComponent={
-          places.length > 0 ? (
-            <Note icon="hand-left-outline" text={translate('places.swipeHint')} />
-          ) : null
-        }
-        ListFooterComponentStyle={styles.hint}
-      />
+      <Deferred>
+        <FlatList
+          data={places}
+          initialNumToRender={4}
+          maxToRenderPerBatch={2}
+          windowSize={5}
+          contentContainerStyle={useContentStyle('tab')}
+          renderItem={({ item }) => (
+            <SavedPlaceRow
+              place={item}
+              onOpen={openPlace}
+              onRename={setPlaceToRename}
+              onDelete={setPlaceToDelete}
+            />
+          )}
+          ListHeaderComponent={
+            <Column gap="md">
+              <StorageBanner />
+              <CurrentLocationCard onOpen={openPlace} />
+              {isLoaded && <SectionTitle>{translate('places.saved')}</SectionTitle>}
+            </Column>
+          }
+          ListEmptyComponent={
+            isLoaded ? (
+              <MessageCard
+                icon="earth"
+                title={translate('places.empty.title')}
+                message={translate('places.empty.message')}
+              >
+                <Button label={translate('location.chooseOnMap')} onPress={openEditor} />
+              </MessageCard>
+            ) : null
+          }
+          ListFooterComponent={
+            places.length > 0 ? (
+              <Note icon="hand-left-outline" text={translate('places.swipeHint')} />
+            ) : null
+          }
+          ListFooterComponentStyle={styles.hint}
+        />
+      </Deferred>
       {placeToRename && (
         <RenameSheet place={placeToRename} onClose={() => setPlaceToRename(null)} />
       )}

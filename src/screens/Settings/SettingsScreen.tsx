@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import {
+  Deferred,
   IconBadge,
   type IconName,
   LinkRow,
@@ -45,52 +46,54 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={translate('tabs.Settings')} />
-      <ScrollView contentContainerStyle={useContentStyle('tab')}>
-        <StorageBanner />
-        <ListCard>
-          <ChoiceRow
-            icon="time"
-            label={translate('settings.time')}
-            values={[false, true]}
-            selectedValue={settings.use24h}
-            getLabel={(use24h) => translate(use24h ? 'settings.clock24h' : 'settings.clock12h')}
-            onChange={(use24h) => updateSettings({ use24h })}
-          />
-          <ChoiceRow
-            icon="compass"
-            label={translate('settings.angles')}
-            values={ANGLE_UNITS}
-            selectedValue={settings.angleUnit}
-            getLabel={(angleUnit) => formatAngle(EXAMPLE_ANGLE_DEG, angleUnit)}
-            onChange={(angleUnit) => updateSettings({ angleUnit })}
-          />
-          <ChoiceRow
-            icon="contrast"
-            label={translate('settings.theme')}
-            values={THEME_MODES}
-            selectedValue={settings.themeMode}
-            getLabel={(themeMode) => translate(`settings.themes.${themeMode}`)}
-            onChange={(themeMode) => updateSettings({ themeMode })}
-          />
-          <DefaultPlaceRow />
-        </ListCard>
-        <ListCard title={translate('settings.alarmsAndLocation')}>
-          <PermissionsRow />
-          <TestAlarmRow />
-        </ListCard>
-        <ListCard title={translate('settings.learnMore')}>
-          <LinkRow
-            leading={<IconBadge icon="library" />}
-            title={translate('glossary.title')}
-            onPress={() => navigation.navigate('Glossary', {})}
-          />
-          <LinkRow
-            leading={<IconBadge icon="information-circle" />}
-            title={translate('about.title')}
-            onPress={() => navigation.navigate('About')}
-          />
-        </ListCard>
-      </ScrollView>
+      <Deferred>
+        <ScrollView contentContainerStyle={useContentStyle('tab')}>
+          <StorageBanner />
+          <ListCard>
+            <ChoiceRow
+              icon="time"
+              label={translate('settings.time')}
+              values={[false, true]}
+              selectedValue={settings.use24h}
+              getLabel={(use24h) => translate(use24h ? 'settings.clock24h' : 'settings.clock12h')}
+              onChange={(use24h) => updateSettings({ use24h })}
+            />
+            <ChoiceRow
+              icon="compass"
+              label={translate('settings.angles')}
+              values={ANGLE_UNITS}
+              selectedValue={settings.angleUnit}
+              getLabel={(angleUnit) => formatAngle(EXAMPLE_ANGLE_DEG, angleUnit)}
+              onChange={(angleUnit) => updateSettings({ angleUnit })}
+            />
+            <ChoiceRow
+              icon="contrast"
+              label={translate('settings.theme')}
+              values={THEME_MODES}
+              selectedValue={settings.themeMode}
+              getLabel={(themeMode) => translate(`settings.themes.${themeMode}`)}
+              onChange={(themeMode) => updateSettings({ themeMode })}
+            />
+            <DefaultPlaceRow />
+          </ListCard>
+          <ListCard title={translate('settings.alarmsAndLocation')}>
+            <PermissionsRow />
+            <TestAlarmRow />
+          </ListCard>
+          <ListCard title={translate('settings.learnMore')}>
+            <LinkRow
+              leading={<IconBadge icon="library" />}
+              title={translate('glossary.title')}
+              onPress={() => navigation.navigate('Glossary', {})}
+            />
+            <LinkRow
+              leading={<IconBadge icon="information-circle" />}
+              title={translate('about.title')}
+              onPress={() => navigation.navigate('About')}
+            />
+          </ListCard>
+        </ScrollView>
+      </Deferred>
     </Screen>
   );
 }

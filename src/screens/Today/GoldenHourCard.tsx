@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Card, Column, EventBadge, Icon, Row, Touchable } from '@/components';
@@ -76,7 +76,9 @@ function GoldenWindows({ selection }: SelectionProps): ReactElement {
   );
 }
 
-export function GoldenHourCard({ selection }: SelectionProps): ReactElement {
+export const GoldenHourCard = memo(function GoldenHourCard({
+  selection,
+}: SelectionProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -95,7 +97,7 @@ export function GoldenHourCard({ selection }: SelectionProps): ReactElement {
       <GoldenWindows selection={selection} />
     </Card>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   card: { paddingTop: 14, gap: SPACING.sm },

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Column, ControlText, Row, SelectionBar, StorageBanner, TimeText } from '@/components';
+import { Column, ControlText, Row, StorageBanner, TimeText } from '@/components';
 import type { SelectionProps } from '@/hooks';
 import { formatAdjacentWeekday, formatTime, translate } from '@/locales';
 import { type SkyName, SPACING } from '@/theme';
@@ -36,15 +36,17 @@ function HorizonTime({
   );
 }
 
-export function TodayHero({ selection, sky }: SelectionProps & { sky: SkyName }): ReactElement {
+export const TodayHero = memo(function TodayHero({
+  selection,
+  sky,
+}: SelectionProps & { sky: SkyName }): ReactElement {
   const { width, height } = useWindowDimensions();
   const dialSize = Math.round(Math.min(width * 0.8, height * 0.4));
   // Sunrise and sunset sit in the corners that the round dial leaves free.
   const cornerOverlap = dialSize * 0.11;
 
   return (
-    <Column gap="md" style={styles.hero}>
-      <SelectionBar selection={selection} tone="sky" tab="Today" />
+    <Column gap="md">
       <StorageBanner />
       <SkyNotices selection={selection} />
       <Column>
@@ -62,10 +64,9 @@ export function TodayHero({ selection, sky }: SelectionProps & { sky: SkyName })
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  hero: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   horizonTimes: {
     justifyContent: 'space-between',
     alignItems: 'flex-start',

@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, type ReactElement, useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { NoLocationScreen, SkyScreen } from '@/components';
+import { Column, NoLocationScreen, SelectionBar, SkyScreen } from '@/components';
 import { DAY_PERIODS } from '@/domain/solar';
 import {
   type Selection,
@@ -10,7 +11,7 @@ import {
   useSelection,
   useShowDate,
 } from '@/hooks';
-import { PHASE_SKIES } from '@/theme';
+import { PHASE_SKIES, SPACING } from '@/theme';
 
 import { ComingDays } from './ComingDays';
 import { EventList } from './EventList';
@@ -21,17 +22,23 @@ const TodayContent = memo(function TodayContent({ selection }: SelectionProps): 
   const sky = PHASE_SKIES[useLightPhase(selection.place)];
   const { scrollRef, showDate } = useShowDate();
   useScrollToTop(scrollRef);
-  // The lists start below the first screenful, so they render after the dial.
-  const listSelection = useDeferredValue<Selection | null>(selection, null);
+  // A new date renders in three steps, so that none blocks the next tap: its label, the dial, the lists.
+  const dialSelection = useDeferredValue(selection);
+  const listSelection = useDeferredValue<Selection | null>(dialSelection, null);
 
   return (
     <SkyScreen
       sky={sky}
       screenKind="tab"
       scrollRef={scrollRef}
-      hero={<TodayHero selection={selection} sky={sky} />}
+      hero={
+        <Column gap="md" style={styles.hero}>
+          <SelectionBar selection={selection} tone="sky" tab="Today" />
+          <TodayHero selection={dialSelection} sky={sky} />
+        </Column>
+      }
     >
-      <GoldenHourCard selection={selection} />
+      <GoldenHourCard selection={dialSelection} />
       {listSelection && (
         <>
           {DAY_PERIODS.map((period) => (
@@ -48,3 +55,7 @@ export function TodayScreen(): ReactElement {
   const selection = useSelection();
   return selection ? <TodayContent selection={selection} /> : <NoLocationScreen />;
 }
+
+const styles = StyleSheet.create({
+  hero: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});
