@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme';
 
-const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_WIDTH = 370;
 const MIN_COMPACT_WIDTH = 310;
 
 /** Without the bottom inset. */

@@ -30,7 +30,7 @@ export const DialGradients = memo(function DialGradients({
         {renderStops(DIAL_COLORS.nightFace)}
       </RadialGradient>
       <RadialGradient id={`${dialId}ringShade`}>
-        <Stop offset={0.68} stopColor={DIAL_COLORS.sun} stopOpacity={0.14} />
+        <Stop offset={0.68} stopColor={DIAL_COLORS.sun} stopOpacity={0.07} />
         <Stop offset={0.85} stopColor={DIAL_COLORS.sun} stopOpacity={0} />
         <Stop offset={0.94} stopColor={DIAL_COLORS.shadow} stopOpacity={0} />
         <Stop offset={1} stopColor={DIAL_COLORS.shadow} stopOpacity={0.32} />
