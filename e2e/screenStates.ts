@@ -23,7 +23,7 @@ export async function runStep(page: Page, step: Step) {
   if ('link' in step) await tapControl(page, step.link, 'link');
   if ('field' in step) await fillField(page, step.field, step.text);
   if ('swipe' in step) await swipeRow(page, step.swipe);
-  if ('slide' in step) await dragElement(page.getByRole('slider'), step.slide);
+  if ('slide' in step) await dragElement(page.getByTestId('slider'), step.slide);
   if ('scroll' in step) await scrollDown(page, step.scroll);
   if ('waitFor' in step) await page.getByText(step.waitFor).waitFor();
 }

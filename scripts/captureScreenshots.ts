@@ -54,7 +54,7 @@ async function captureState(
     await page.goto(`${url}/?scenario=${scenario}${query}`);
     await page.getByRole('tablist').waitFor();
     for (const step of steps) {
-      if ('scroll' in step) await page.waitForTimeout(SETTLE_MS);
+      if ('scroll' in step || 'slide' in step) await page.waitForTimeout(SETTLE_MS);
       await runStep(page, step);
     }
     await page.waitForTimeout(SETTLE_MS);

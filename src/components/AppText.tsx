@@ -30,7 +30,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.text}
+      maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.heading : MAX_FONT_SCALE.text}
       style={[
         typeStyle,
         lineStyle,
@@ -45,7 +45,7 @@ export function AppText({
 
 /** One line of text in a control whose size is fixed. */
 export function ControlText(props: AppTextProps): ReactElement {
-  return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.compact} {...props} />;
+  return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.control} {...props} />;
 }
 
 const styles = StyleSheet.create({

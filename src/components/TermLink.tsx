@@ -7,17 +7,13 @@ import { createStyleHook } from '@/theme';
 import { AppText, type AppTextProps } from './AppText';
 import { Touchable } from './Touchable';
 
-interface TermLinkProps extends PropsWithChildren, Pick<AppTextProps, 'variant' | 'color'> {
+interface TermLinkProps
+  extends PropsWithChildren, Pick<AppTextProps, 'variant' | 'color' | 'maxFontSizeMultiplier'> {
   term: GlossaryTerm;
 }
 
 /** A term that opens its Glossary entry. `children` appear below it and extend the touch target. */
-export function TermLink({
-  term,
-  variant = 'bodyMedium',
-  color,
-  children,
-}: TermLinkProps): ReactElement {
+export function TermLink({ term, children, ...textProps }: TermLinkProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -27,7 +23,7 @@ export function TermLink({
       accessibilityHint={translate('glossary.linkHint')}
       onPress={() => navigation.navigate('Glossary', { term })}
     >
-      <AppText variant={variant} color={color} style={styles.term}>
+      <AppText variant="bodyMedium" style={styles.term} {...textProps}>
         {translate(`glossaryEntries.${term}.title`)}
       </AppText>
       {children}

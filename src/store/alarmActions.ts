@@ -38,7 +38,7 @@ function upsertAlarm(alarms: Alarm[], alarm: Alarm): Alarm[] {
 }
 
 export function createAlarmActions(context: ActionContext): AlarmActions {
-  const { services, getState, commit, syncAlarms } = context;
+  const { services, getState, commitChanges, syncAlarms } = context;
   const { clock, scheduler, systemSettings } = services;
 
   async function promptAndSync(): Promise<void> {
@@ -55,7 +55,7 @@ export function createAlarmActions(context: ActionContext): AlarmActions {
     if (!previousAlarm && state.alarms.length >= MAX_ALARM_COUNT) return 'alarmLimit';
 
     const alarm = applyAlarmDraft(draft, previousAlarm, getPlanningContext(state, clock.getNow()));
-    await commit({ ...placeChanges, alarms: upsertAlarm(state.alarms, alarm) });
+    await commitChanges({ ...placeChanges, alarms: upsertAlarm(state.alarms, alarm) });
     await promptAndSync();
     return null;
   }
@@ -81,7 +81,7 @@ export function createAlarmActions(context: ActionContext): AlarmActions {
     async setAlarmEnabled(alarmId, enabled) {
       const planningContext = getPlanningContext(getState(), clock.getNow());
       const toggleAlarm = enabled ? enableAlarm : disableAlarm;
-      await commit({
+      await commitChanges({
         alarms: getState().alarms.map((alarm) =>
           alarm.id === alarmId ? toggleAlarm(alarm, planningContext) : alarm,
         ),
@@ -90,7 +90,7 @@ export function createAlarmActions(context: ActionContext): AlarmActions {
     },
 
     async deleteAlarm(alarmId) {
-      await commit({ alarms: getState().alarms.filter(({ id }) => id !== alarmId) });
+      await commitChanges({ alarms: getState().alarms.filter(({ id }) => id !== alarmId) });
       await syncAlarms();
     },
 

@@ -40,7 +40,7 @@ function revertMoves(alarms: Alarm[], previousAlarms: Alarm[], plannedAlarms: Al
  * reports a refusal in the state instead of rejecting.
  */
 export function createAlarmSync(context: StoreContext): () => Promise<void> {
-  const { services, getState, setState, hydrate, commit } = context;
+  const { services, getState, setState, hydrateState, commitChanges } = context;
   const reconcileNotifications = createNotificationReconciler(services);
 
   async function syncNotifications(): Promise<void> {
@@ -57,7 +57,7 @@ export function createAlarmSync(context: StoreContext): () => Promise<void> {
       notificationBudget: services.scheduler.notificationBudget,
       pendingIds,
     });
-    if (plan.alarms.length > 0) await commit({ alarms: plan.alarms });
+    if (plan.alarms.length > 0) await commitChanges({ alarms: plan.alarms });
 
     try {
       await reconcileNotifications({
@@ -67,7 +67,7 @@ export function createAlarmSync(context: StoreContext): () => Promise<void> {
         storedFireTimes: getNextFireTimes(state.alarms),
       });
     } catch (error) {
-      await commit({ alarms: revertMoves(getState().alarms, state.alarms, plan.alarms) });
+      await commitChanges({ alarms: revertMoves(getState().alarms, state.alarms, plan.alarms) });
       throw error;
     }
     setState({ scheduleExpiresAt: plan.expiry?.expiresAt ?? null });
@@ -82,7 +82,7 @@ export function createAlarmSync(context: StoreContext): () => Promise<void> {
   }
 
   return serializeTask(async () => {
-    await Promise.all([hydrate(), refreshPermissions(context)]);
+    await Promise.all([hydrateState(), refreshPermissions(context)]);
     if (!isStorageLoaded(getState())) return;
 
     // In this order, because planning can switch off the last alarm that follows the user.

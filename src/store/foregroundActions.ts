@@ -17,7 +17,7 @@ export function createForegroundActions(
   context: ActionContext,
   { refreshFix, setSelectedDate }: LocationActions & SettingsActions,
 ): ForegroundActions {
-  const { services, getState, setState, hydrate, flushWrites, syncAlarms } = context;
+  const { services, getState, setState, hydrateState, flushWrites, syncAlarms } = context;
   const { clock, lifecycle, network } = services;
   let tickTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -44,7 +44,7 @@ export function createForegroundActions(
   }
 
   async function refreshState(): Promise<void> {
-    await Promise.all([hydrate(), flushWrites(), refreshPermissions(context)]);
+    await Promise.all([hydrateState(), flushWrites(), refreshPermissions(context)]);
     void refreshFix();
     setState({ isLaunched: true });
     await syncAlarms();

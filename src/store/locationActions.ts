@@ -6,7 +6,7 @@ import { promptForPermission } from './permissions';
 import type { FixStatus } from './state';
 import type { ActionContext } from './storeContext';
 
-export const FIX_TIMEOUT_MS = 15_000;
+const FIX_TIMEOUT_MS = 15_000;
 
 export interface LocationActions {
   /** Requests a position if permitted. One that arrives after the timeout is still used. */
@@ -24,7 +24,7 @@ function hasMovedFromPlan({ plannedLocation }: Alarm, position: Position): boole
 }
 
 export function createLocationActions(context: ActionContext): LocationActions {
-  const { services, getState, setState, hydrate, commit, syncAlarms } = context;
+  const { services, getState, setState, hydrateState, commitChanges, syncAlarms } = context;
   const { clock, location, systemSettings } = services;
   let latestRequestId = 0;
 
@@ -35,7 +35,7 @@ export function createLocationActions(context: ActionContext): LocationActions {
     if (isOutdated) return;
 
     const timeZoneId = chooseFixTimeZone(position, clock.getTimeZoneId());
-    await commit({ fix: { ...position, timeZoneId } });
+    await commitChanges({ fix: { ...position, timeZoneId } });
   }
 
   async function refreshFix(): Promise<void> {
@@ -81,7 +81,7 @@ export function createLocationActions(context: ActionContext): LocationActions {
     },
 
     async handleBackgroundPosition(position) {
-      await hydrate();
+      await hydrateState();
       await storeFix(position);
 
       const followingAlarms = getState().alarms.filter(isFollowingUser);

@@ -5,7 +5,7 @@ import { formatDuration, formatLightInterval, formatTime, joinDetails, translate
 import type { NotificationRequest } from '@/services';
 
 export const TEST_NOTIFICATION_ID = 'test';
-export const EXPIRY_NOTIFICATION_ID = 'expiry';
+const EXPIRY_NOTIFICATION_ID = 'expiry';
 
 function getTense(minutesUntilEvent: number): 'before' | 'at' | 'after' {
   if (minutesUntilEvent === 0) return 'at';

@@ -13,9 +13,9 @@ import type { StateAccess } from './storeContext';
 /** None of these rejects: failures appear in `storageStatus`. */
 export interface Persistence {
   /** Loads the stored data once. After a failed read, the next call reads again. */
-  hydrate: () => Promise<void>;
+  hydrateState: () => Promise<void>;
   /** Applies `changes` to the state at once, then writes them in the order of their keys. */
-  commit: (changes: Partial<StoredData>) => Promise<void>;
+  commitChanges: (changes: Partial<StoredData>) => Promise<void>;
   /** Writes the changes that an earlier write failed to store. */
   flushWrites: () => Promise<void>;
 }
@@ -41,7 +41,7 @@ export function createPersistence({ services, getState, setState }: StateAccess)
     }
   });
 
-  async function commit(changes: Partial<StoredData>): Promise<void> {
+  async function commitChanges(changes: Partial<StoredData>): Promise<void> {
     setState(changes);
     if (!isStorageLoaded(getState())) return;
 
@@ -77,9 +77,12 @@ export function createPersistence({ services, getState, setState }: StateAccess)
       // A position can arrive while the storage is unreadable.
       const { fix: unsavedFix } = getState();
       setState({ ...data, storageStatus: 'ready' });
-      if (unsavedFix) await commit({ fix: unsavedFix });
+      if (unsavedFix) await commitChanges({ fix: unsavedFix });
       if (Object.keys(repairs).length > 0) {
-        await commit({ ...repairs, settings: { ...data.settings, hasRecoveryNotice: true } });
+        await commitChanges({
+          ...repairs,
+          settings: { ...data.settings, hasRecoveryNotice: true },
+        });
       }
     } catch {
       hydration = null;
@@ -87,5 +90,5 @@ export function createPersistence({ services, getState, setState }: StateAccess)
     }
   }
 
-  return { hydrate: () => (hydration ??= loadState()), commit, flushWrites };
+  return { hydrateState: () => (hydration ??= loadState()), commitChanges, flushWrites };
 }

@@ -16,7 +16,7 @@ export interface PlaceActions {
 export function createPlaceActions({
   services,
   getState,
-  commit,
+  commitChanges,
   syncAlarms,
 }: ActionContext): PlaceActions {
   async function deletePlace(placeId: string, alarms: Alarm[]): Promise<void> {
@@ -26,7 +26,7 @@ export function createPlaceActions({
     if (settings.lastSelectedPlaceId === placeId) settings.lastSelectedPlaceId = null;
 
     // The references are written before the place is removed.
-    await commit({ alarms, settings, places });
+    await commitChanges({ alarms, settings, places });
     await syncAlarms();
   }
 
@@ -36,7 +36,7 @@ export function createPlaceActions({
       const changes = getAddPlaceChanges(getState(), draft, services.clock.getNow());
       if (!changes) return 'placeLimit';
 
-      await commit({
+      await commitChanges({
         ...changes,
         settings: { ...changes.settings, lastSelectedPlaceId: draft.id },
       });
@@ -45,7 +45,7 @@ export function createPlaceActions({
     },
 
     async renamePlace(placeId, name) {
-      await commit({
+      await commitChanges({
         places: getState().places.map((place) =>
           place.id === placeId ? { ...place, name } : place,
         ),

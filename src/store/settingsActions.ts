@@ -14,18 +14,18 @@ export interface SettingsActions {
 }
 
 export function createSettingsActions(context: ActionContext): SettingsActions {
-  const { services, getState, setState, commit, syncAlarms } = context;
+  const { services, getState, setState, commitChanges, syncAlarms } = context;
 
   return {
     async updateSettings(changes) {
       if (!isStorageLoaded(getState())) return;
-      await commit({ settings: { ...getState().settings, ...changes } });
+      await commitChanges({ settings: { ...getState().settings, ...changes } });
       await syncAlarms();
     },
 
     setActivePlace(placeId) {
       const lastSelectedPlaceId = selectPlace(getState(), placeId)?.id ?? null;
-      return commit({ settings: { ...getState().settings, lastSelectedPlaceId } });
+      return commitChanges({ settings: { ...getState().settings, lastSelectedPlaceId } });
     },
 
     setSelectedDate(date) {

@@ -38,5 +38,5 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** Limits of the system's text scale. `compact` is for large type and fixed-size controls. */
-export const MAX_FONT_SCALE = { text: 2, compact: 1.25 } as const;
+/** Limits of the system's text scale. `control` is for text whose box has a fixed size. */
+export const MAX_FONT_SCALE = { text: 2, heading: 1.6, control: 1.25 } as const;

@@ -54,7 +54,7 @@ export function advanceAlarm(alarm: Alarm, now: Date): Alarm {
   return firedAlarm;
 }
 
-/** East across the date line, the user lives through a date again, and it is a new solar day. */
+/** After a move east across the date line, `lastFiredDate` recurs as a new solar day. */
 export function applyDateLineCrossing(alarm: Alarm, location: ZonedLocation, now: Date): Alarm {
   const { plannedLocation, lastFiredDate } = alarm;
   if (!plannedLocation || !lastFiredDate) return alarm;

@@ -7,15 +7,8 @@ import {
   MS_PER_DAY,
   MS_PER_SECOND,
 } from '../time';
-import {
-  createElevationCurve,
-  type CurvePoint,
-  type ElevationCurve,
-  findCrossingTime,
-  findTurningPoints,
-  toElevationDeg,
-  toSine,
-} from './elevationCurve';
+import { type Crossing, findCrossings, getLevel } from './crossings';
+import { createElevationCurve, findTurningPoints, toElevationDeg } from './elevationCurve';
 import { type CrossingType, type ElevationRange, THRESHOLDS } from './events';
 import {
   estimateDayIndexOn,
@@ -25,7 +18,6 @@ import {
   toInstant,
 } from './transits';
 
-const THRESHOLD_SINES = THRESHOLDS.map(({ elevationDeg }) => toSine(elevationDeg));
 const SUNRISE_LEVEL = THRESHOLDS.findIndex(({ rising }) => rising === 'sunrise') + 1;
 
 export type PolarState = 'none' | 'polarDay' | 'polarNight';
@@ -34,13 +26,6 @@ export type DayEvents = Record<CrossingType, Date | null> & {
   solarNoon: Date;
   solarMidnight: Date;
 };
-
-export interface Crossing {
-  eventType: CrossingType;
-  instant: Date;
-  /** The level after the crossing; see `THRESHOLDS`. */
-  level: number;
-}
 
 /** One solar day. `start` and `end` are its lower transits. */
 export interface DaySolar extends Interval {
@@ -56,37 +41,6 @@ export interface DaySolar extends Interval {
   startLevel: number;
   /** Chronological. */
   crossings: Crossing[];
-}
-
-function getLevel(sine: number): number {
-  let level = 0;
-  while (level < THRESHOLD_SINES.length && THRESHOLD_SINES[level] <= sine) level += 1;
-  return level;
-}
-
-function findCrossings(curve: ElevationCurve, points: CurvePoint[], dayIndex: number): Crossing[] {
-  const crossings: Crossing[] = [];
-  let level = getLevel(points[0].sine);
-
-  for (let pointIndex = 1; pointIndex < points.length; pointIndex += 1) {
-    const from = points[pointIndex - 1];
-    const to = points[pointIndex];
-    const endLevel = getLevel(to.sine);
-    const isRising = endLevel > level;
-
-    while (level !== endLevel) {
-      const thresholdIndex = isRising ? level : level - 1;
-      const threshold = THRESHOLDS[thresholdIndex];
-      const time = findCrossingTime(curve, from, to, THRESHOLD_SINES[thresholdIndex]);
-      level += isRising ? 1 : -1;
-      crossings.push({
-        eventType: isRising ? threshold.rising : threshold.setting,
-        instant: toInstant(dayIndex, time),
-        level,
-      });
-    }
-  }
-  return crossings;
 }
 
 function collectEvents(crossings: Crossing[], solarNoon: Date): DayEvents {

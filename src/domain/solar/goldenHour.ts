@@ -1,9 +1,9 @@
 import type { ZonedLocation } from '../places/place';
-import { type Interval, MS_PER_DAY } from '../time';
+import { type Interval, isSameInstant, MS_PER_DAY } from '../time';
 import { isUpcoming, searchDays } from './daySearch';
 import { computeDaySolarByIndex, type DaySolar } from './daySolar';
-import type { CrossingType, DayPeriod, ElevationRange, EventType } from './events';
-import { getIntervalsInRange, PHASE_RANGES } from './lightPhases';
+import type { CrossingType, DayPeriod, EventType } from './events';
+import { getWholeIntervals, PHASE_RANGES } from './lightPhases';
 
 /**
  * `acrossNoon`: the sun stays below +6°. `acrossMidnight`: it stays above -4°. `allDay`: the window
@@ -37,33 +37,6 @@ export const GOLDEN_START_EVENTS: Record<DayPeriod, CrossingType> = {
   morning: 'goldenMorningStart',
   evening: 'goldenEveningStart',
 };
-
-function isSameInstant(first: Date, second: Date): boolean {
-  return first.getTime() === second.getTime();
-}
-
-/** Like `getIntervalsInRange`, but follows each interval into the adjacent solar days. */
-export function getWholeIntervals(
-  location: ZonedLocation,
-  day: DaySolar,
-  range: ElevationRange,
-): Interval[] {
-  function extendBound(currentDay: DaySolar, interval: Interval, bound: 'start' | 'end'): Date {
-    if (!isSameInstant(interval[bound], currentDay[bound])) return interval[bound];
-
-    const isEnd = bound === 'end';
-    const adjacentDay = computeDaySolarByIndex(location, currentDay.index + (isEnd ? 1 : -1));
-    const continuation = getIntervalsInRange(adjacentDay, range).find(({ start, end }) =>
-      isSameInstant(isEnd ? start : end, interval[bound]),
-    );
-    return continuation ? extendBound(adjacentDay, continuation, bound) : interval[bound];
-  }
-
-  return getIntervalsInRange(day, range).map((interval) => ({
-    start: extendBound(day, interval, 'start'),
-    end: extendBound(day, interval, 'end'),
-  }));
-}
 
 export function lastsOverADay({ start, end }: Interval): boolean {
   return end.getTime() - start.getTime() >= MS_PER_DAY;

@@ -1,5 +1,6 @@
-import type { Interval } from '../time';
-import type { DaySolar } from './daySolar';
+import type { ZonedLocation } from '../places/place';
+import { type Interval, isSameInstant } from '../time';
+import { computeDaySolarByIndex, type DaySolar } from './daySolar';
 import { type ElevationRange, getLevelFloorDeg, HORIZON_ELEVATION_DEG } from './events';
 
 /** Ascending by elevation. */
@@ -53,4 +54,27 @@ export function getPhaseIntervals(day: DaySolar): PhaseInterval[] {
   return LIGHT_PHASES.flatMap((phase) =>
     getIntervalsInRange(day, PHASE_RANGES[phase]).map((interval) => ({ ...interval, phase })),
   ).sort((first, second) => first.start.getTime() - second.start.getTime());
+}
+
+/** Like `getIntervalsInRange`, but follows each interval into the adjacent solar days. */
+export function getWholeIntervals(
+  location: ZonedLocation,
+  day: DaySolar,
+  range: ElevationRange,
+): Interval[] {
+  function extendBound(currentDay: DaySolar, interval: Interval, bound: 'start' | 'end'): Date {
+    if (!isSameInstant(interval[bound], currentDay[bound])) return interval[bound];
+
+    const isEnd = bound === 'end';
+    const adjacentDay = computeDaySolarByIndex(location, currentDay.index + (isEnd ? 1 : -1));
+    const continuation = getIntervalsInRange(adjacentDay, range).find(({ start, end }) =>
+      isSameInstant(isEnd ? start : end, interval[bound]),
+    );
+    return continuation ? extendBound(adjacentDay, continuation, bound) : interval[bound];
+  }
+
+  return getIntervalsInRange(day, range).map((interval) => ({
+    start: extendBound(day, interval, 'start'),
+    end: extendBound(day, interval, 'end'),
+  }));
 }

@@ -46,3 +46,7 @@ export function getIntervalFraction({ start, end }: Interval, instant: Date): nu
 export function getInstantAtFraction({ start, end }: Interval, fraction: number): Date {
   return new Date(start.getTime() + fraction * (end.getTime() - start.getTime()));
 }
+
+export function isSameInstant(first: Date, second: Date): boolean {
+  return first.getTime() === second.getTime();
+}

@@ -37,7 +37,7 @@ export function toOffsetInput(offsetMin: number): OffsetInput {
   return { text: String(Math.abs(offsetMin)), direction: offsetMin > 0 ? 'after' : 'before' };
 }
 
-export function parseOffsetInput({
+function parseOffsetInput({
   text,
   direction,
 }: OffsetInput): { value: number } | { error: OffsetError } {
@@ -89,7 +89,7 @@ function hasTargetDatePassed(draft: AlarmDraft, query: OccurrenceQuery): boolean
     { ...draft, lastFiredDate: null },
     { ...query, occurrenceCount: 1 },
   );
-  // A date without the event skips ahead, which must not rescue a date in the past.
+  // A `targetDate` without the event yields a later occurrence, even when it is in the past.
   const isPastDate = targetDate < getLocalDate(query.location.timeZoneId, query.now);
   return !next || (isPastDate && next.date !== targetDate);
 }

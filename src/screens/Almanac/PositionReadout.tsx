@@ -12,6 +12,13 @@ import {
   joinDetails,
   translate,
 } from '@/locales';
+import { MAX_FONT_SCALE } from '@/theme';
+
+const LABEL_PROPS = {
+  variant: 'caption',
+  color: 'textMuted',
+  maxFontSizeMultiplier: MAX_FONT_SCALE.control,
+} as const;
 
 export function PositionReadout({
   selection: { place, day, clockFormat },
@@ -26,18 +33,18 @@ export function PositionReadout({
   return (
     <Row style={styles.readout}>
       <Column isFlexible accessible testID="almanac-time">
-        <ControlText variant="caption" color="textMuted">
+        <ControlText {...LABEL_PROPS}>
           {joinDetails(translate('almanac.time'), weekday)}
         </ControlText>
         <TimeText style={valueStyle}>{formatTime(instant, clockFormat)}</TimeText>
       </Column>
       <Column isFlexible>
-        <TermLink term="elevation" variant="caption" color="textMuted">
+        <TermLink term="elevation" {...LABEL_PROPS}>
           <TimeText style={valueStyle}>{formatAngle(elevationDeg, angleUnit)}</TimeText>
         </TermLink>
       </Column>
       <Column style={styles.azimuth}>
-        <TermLink term="azimuth" variant="caption" color="textMuted">
+        <TermLink term="azimuth" {...LABEL_PROPS}>
           <TimeText
             style={valueStyle}
           >{`${formatAngle(azimuthDeg, angleUnit)}\u00a0${direction}`}</TimeText>

@@ -10,7 +10,7 @@ import {
   listGoldenMarkers,
   sampleSunPath,
 } from '@/domain/solar';
-import { useAppState } from '@/hooks';
+import { useAppState, useHasLargeText } from '@/hooks';
 import { formatAngle, getCompassPoint, translate } from '@/locales';
 import { SPACING } from '@/theme';
 
@@ -61,7 +61,7 @@ export function DirectionCard({
     <Card style={styles.card}>
       <Row gap="md" style={styles.content}>
         <Compass startAzimuthDeg={startDeg} sweepDeg={sweepDeg} />
-        <Column isFlexible gap="xs" style={styles.text}>
+        <Column isFlexible gap="xs" style={[styles.text, useHasLargeText() && styles.fullWidth]}>
           <AppText variant="headline">
             {isCircling ? translate('golden.lightAround') : formatTitle(startDeg, sweepDeg)}
           </AppText>
@@ -77,5 +77,6 @@ export function DirectionCard({
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   content: { flexWrap: 'wrap', justifyContent: 'center' },
+  fullWidth: { minWidth: '100%' },
   text: { minWidth: 150, padding: SPACING.xs },
 });

@@ -20,7 +20,7 @@ import { SPACING } from '@/theme';
 
 import type { GoldenPeriodProps } from './goldenProps';
 
-/** The status of the current or next window, when that is news beside the displayed one. */
+/** The status of another window that is in progress, or next once `displayedWindow` is over. */
 function formatOtherWindow(place: Place, displayedWindow: Interval, now: Date): string | null {
   const { start, end } = findCurrentGoldenWindow(place, now);
   if (start.getTime() === displayedWindow.start.getTime()) return null;

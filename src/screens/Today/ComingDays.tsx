@@ -19,7 +19,7 @@ export const ComingDays = memo(function ComingDays({
   onSelect,
 }: ComingDaysProps): ReactElement | null {
   const { place, clockFormat } = selection;
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.compact);
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.control);
   const isBarBelow = useIsCompact();
   const days = computeFollowingDays(place, selection.day, DAY_COUNT);
   if (days.length === 0) return null;
