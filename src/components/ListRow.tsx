@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useHasLargeText } from '@/hooks';
+import { useHasLargeText, useIsCompact } from '@/hooks';
 import { type ColorName, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -32,6 +32,7 @@ export function ListRow({
   time,
   trailing,
 }: ListRowProps): ReactElement {
+  const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
   const timeText =
     typeof time === 'string' ? (
@@ -43,12 +44,12 @@ export function ListRow({
     );
 
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap={isCompact ? 'sm' : 'md'} style={styles.row}>
       {!hasLargeText && leading}
       <SplitRow isFlexible style={styles.content}>
         <Column style={styles.titles}>
           {typeof title === 'string' ? (
-            <AppText variant="bodyMedium" color={titleColor}>
+            <AppText variant={isCompact ? 'subheadMedium' : 'bodyMedium'} color={titleColor}>
               {title}
             </AppText>
           ) : (

@@ -10,13 +10,7 @@ import {
 import { type Crossing, findCrossings, getLevel } from './crossings';
 import { createElevationCurve, findTurningPoints, toElevationDeg } from './elevationCurve';
 import { type CrossingType, type ElevationRange, THRESHOLDS } from './events';
-import {
-  estimateDayIndexOn,
-  getSolarDayStart,
-  getSolarNoon,
-  toCurveTime,
-  toInstant,
-} from './transits';
+import { estimateDayIndexOn, getSolarDayStart, getSolarNoon, toCurveTime } from './transits';
 
 const SUNRISE_LEVEL = THRESHOLDS.findIndex(({ rising }) => rising === 'sunrise') + 1;
 

@@ -40,13 +40,13 @@ export const location = {
     title: 'Still looking for you',
     message: 'An open sky helps. Without a connection, precise location must be on.',
     action: 'Try again',
-    notice: 'No GPS signal. Retry',
+    notice: 'No signal. Retry',
   },
   failed: {
     title: 'Could not find you',
     message: 'Check that location is switched on for your phone, or choose a place instead.',
     action: 'Try again',
-    notice: 'Update failed. Retry',
+    notice: 'Locate again',
   },
   fixAge: 'Located %{age}',
 };

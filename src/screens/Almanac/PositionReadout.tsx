@@ -12,7 +12,7 @@ import {
   joinDetails,
   translate,
 } from '@/locales';
-import { MAX_FONT_SCALE } from '@/theme';
+import { MAX_FONT_SCALE, TOUCH_SIZE } from '@/theme';
 
 const LABEL_PROPS = {
   variant: 'caption',
@@ -32,7 +32,7 @@ export function PositionReadout({
 
   return (
     <Row style={styles.readout}>
-      <Column isFlexible accessible testID="almanac-time">
+      <Column isFlexible accessible testID="almanac-time" style={styles.time}>
         <ControlText {...LABEL_PROPS}>
           {joinDetails(translate('almanac.time'), weekday)}
         </ControlText>
@@ -56,6 +56,7 @@ export function PositionReadout({
 
 const styles = StyleSheet.create({
   readout: { alignItems: 'flex-start' },
+  time: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
   azimuth: { flex: 1.15 },
   compactValue: { fontSize: 17 },
 });

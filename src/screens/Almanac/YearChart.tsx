@@ -92,6 +92,7 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     borderRadius: 12,
     overflow: 'hidden',
+    boxShadow: `0 0 0 1px ${colors.track}`,
     backgroundColor: PHASE_COLORS.night,
   },
   marker: {
