@@ -58,11 +58,11 @@ async function captureState(
       await runStep(page, step);
     }
     await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path });
   } catch (error) {
-    console.error(`Failed to reach the state of ${path}:`, error);
+    console.error(`Failed to capture ${path}:`, error);
     process.exitCode = 1;
   }
-  await page.screenshot({ path });
   await page.close();
 }
 
