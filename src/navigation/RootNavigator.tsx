@@ -56,7 +56,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="GoldenHour" component={GoldenHourScreen} />
         <Stack.Screen name="Glossary" component={GlossaryScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
-        {/* Not native modals: a sheet is then the only presented view controller on iOS, so it can close together with its editor. */}
+        {/* Not native modals: a sheet is then the only presented view controller on iOS,
+            so it can close together with its editor. */}
         <Stack.Group
           screenOptions={{
             gestureEnabled: false,

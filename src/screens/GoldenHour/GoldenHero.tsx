@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Column, SegmentedControl, StackHeader, TimeText } from '@/components';
 import type { Place } from '@/domain/places';
 import { DAY_PERIODS, type DayPeriod, findCurrentGoldenWindow, isUpcoming } from '@/domain/solar';
-import { getMinutesUntil, type Interval } from '@/domain/time';
+import { getMinutesUntil, type Interval, isSameInstant } from '@/domain/time';
 import { useIsCompact, useNearestCityName, useNow } from '@/hooks';
 import {
   formatCountdown,
@@ -23,7 +23,7 @@ import type { GoldenPeriodProps } from './goldenProps';
 /** The status of another window that is in progress, or next once `displayedWindow` is over. */
 function formatOtherWindow(place: Place, displayedWindow: Interval, now: Date): string | null {
   const { start, end } = findCurrentGoldenWindow(place, now);
-  if (start.getTime() === displayedWindow.start.getTime()) return null;
+  if (isSameInstant(start, displayedWindow.start)) return null;
   if (!isUpcoming(start, now)) {
     return translate('golden.otherNow', { duration: formatCountdown(getMinutesUntil(end, now)) });
   }

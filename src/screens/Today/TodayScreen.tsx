@@ -22,7 +22,7 @@ const TodayContent = memo(function TodayContent({ selection }: SelectionProps): 
   const sky = PHASE_SKIES[useLightPhase(selection.place)];
   const { scrollRef, showDate } = useShowDate();
   useScrollToTop(scrollRef);
-  // A new date renders in three steps, so that none blocks the next tap: its label, the dial, the lists.
+  // A new date renders in three interruptible steps: its label, the dial, then the lists.
   const dialSelection = useDeferredValue(selection);
   const listSelection = useDeferredValue<Selection | null>(dialSelection, null);
 
