@@ -3,11 +3,7 @@ import { getDistanceKm } from '@/domain/places';
 
 import { createNotificationReconciler } from './notificationReconciler';
 import { createPlanRequests, TEST_NOTIFICATION_ID } from './notificationRequests';
-import {
-  readLocationPermissions,
-  readNotificationPermission,
-  refreshPermissions,
-} from './permissions';
+import { readLocationPermissions, readNotificationPermission } from './permissions';
 import { canNotify, getPlanningContext, isStorageLoaded } from './selectors';
 import { serializeTask } from './serializeTask';
 import type { StoreContext } from './storeContext';
@@ -44,8 +40,6 @@ export function createAlarmSync(context: StoreContext): () => Promise<void> {
   const reconcileNotifications = createNotificationReconciler(services);
 
   async function syncNotifications(): Promise<void> {
-    // Unlike `refreshPermissions`, this rejects: an unknown permission must not cancel anything.
-    await readNotificationPermission(context);
     const pendingIds = new Set(await services.scheduler.getPendingIds());
 
     // Nothing is awaited between reading the state and committing it, so no edit is overwritten.
@@ -74,7 +68,6 @@ export function createAlarmSync(context: StoreContext): () => Promise<void> {
   }
 
   async function syncBackgroundLocation(): Promise<void> {
-    await readLocationPermissions(context);
     const { alarms, locationPermissions } = getState();
     const isNeeded = locationPermissions.background === 'granted' && alarms.some(isFollowingUser);
     if (isNeeded) await services.location.startBackgroundUpdates();
@@ -82,12 +75,19 @@ export function createAlarmSync(context: StoreContext): () => Promise<void> {
   }
 
   return serializeTask(async () => {
-    await Promise.all([hydrateState(), refreshPermissions(context)]);
+    const notificationPermissionRead = readNotificationPermission(context);
+    const locationPermissionRead = readLocationPermissions(context);
+    await Promise.allSettled([hydrateState(), notificationPermissionRead, locationPermissionRead]);
     if (!isStorageLoaded(getState())) return;
 
-    // In this order, because planning can switch off the last alarm that follows the user.
-    const [notifications] = await Promise.allSettled([syncNotifications()]);
-    const [location] = await Promise.allSettled([syncBackgroundLocation()]);
+    // A rejected read skips its step, because an unknown permission must not cancel anything.
+    // Notifications come first, because planning can disable the last alarm that follows the user.
+    const [notifications] = await Promise.allSettled([
+      notificationPermissionRead.then(syncNotifications),
+    ]);
+    const [location] = await Promise.allSettled([
+      locationPermissionRead.then(syncBackgroundLocation),
+    ]);
     setState({
       isSchedulingRefused: notifications.status === 'rejected',
       isBackgroundLocationRefused:
