@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { Coordinates } from '@/domain/places';
 import { computeSunPosition, getLightPhase, isUpcoming, type LightPhase } from '@/domain/solar';
-import { getLocalDate, getUtcOffsetMinutes, type LocalDate } from '@/domain/time';
+import { getLocalDate, getZoneDifferenceMinutes, type LocalDate } from '@/domain/time';
 import type { ClockFormat } from '@/locales';
 
 import { useAppState } from './appContext';
@@ -34,5 +34,5 @@ export function useClockFormat(timeZoneId: string): ClockFormat {
 /** True when the device's clock differs from the one in `timeZoneId` at `instant`. */
 export function useIsRemoteZone(timeZoneId: string, instant: Date): boolean {
   const deviceZoneId = useAppState((state) => state.deviceZoneId);
-  return getUtcOffsetMinutes(timeZoneId, instant) !== getUtcOffsetMinutes(deviceZoneId, instant);
+  return getZoneDifferenceMinutes(timeZoneId, deviceZoneId, instant) !== 0;
 }

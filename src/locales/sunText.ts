@@ -10,7 +10,7 @@ import {
   lastsOverADay,
   PHASE_RANGES,
 } from '@/domain/solar';
-import { getDurationMin, getMinutesUntil, type Interval } from '@/domain/time';
+import { getDurationMin, getMinutesUntil, type Interval, type LocalDate } from '@/domain/time';
 
 import { formatUpcomingDate, getDisplayedDate } from './dateText';
 import { joinDetails } from './joinDetails';
@@ -82,10 +82,14 @@ export function formatNoGoldenReason(day: DaySolar): string {
   );
 }
 
-/** "Returns 6 Feb": the first golden hour after `day`. */
+/** The displayed date of the first golden hour after `day`. */
+export function findGoldenReturnDate(location: ZonedLocation, day: DaySolar): LocalDate {
+  return getDisplayedDate(location.timeZoneId, findCurrentGoldenWindow(location, day.end).start);
+}
+
+/** "Returns 6 Feb". */
 export function formatGoldenReturn(location: ZonedLocation, day: DaySolar): string {
-  const { start } = findCurrentGoldenWindow(location, day.end);
-  const date = formatUpcomingDate(getDisplayedDate(location.timeZoneId, start), day.date);
+  const date = formatUpcomingDate(findGoldenReturnDate(location, day), day.date);
   return translate('golden.returns', { date });
 }
 

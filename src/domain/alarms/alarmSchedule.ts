@@ -1,7 +1,7 @@
 import type { CurrentFix, Place, ZonedLocation } from '../places';
 import type { Alarm, AlarmState } from './alarm';
 import { advanceAlarm, applyDateLineCrossing, findLateOccurrence, markFired } from './delivery';
-import { type DayOccurrence, iterateOccurrences, skipsMissingEvent } from './occurrences';
+import { type DayOccurrence, findNextOccurrence, skipsMissingEvent } from './occurrences';
 
 export type AlarmLocation = Place | CurrentFix;
 
@@ -55,7 +55,7 @@ function planNextOccurrence(
   const isBlocked = alarm.placeId === null && !hasBackgroundPermission;
   if (!location) return clearPlan(alarm, isBlocked ? 'permissionBlocked' : 'noEvent', now);
 
-  const next = iterateOccurrences(alarm, { location, now }).next().value;
+  const next = findNextOccurrence(alarm, { location, now });
   if (!next && alarm.targetDate) return clearPlan(alarm, 'paused', now);
 
   const isEventMissing = !next || skipsMissingEvent(alarm, { location, now }, next.date);

@@ -5,7 +5,7 @@ import {
   addDays,
   addMinutes,
   getLocalDate,
-  getUtcOffsetMinutes,
+  getZoneDifferenceMinutes,
   type LocalDate,
   MINUTES_PER_DAY,
 } from '../time';
@@ -59,9 +59,7 @@ export function applyDateLineCrossing(alarm: Alarm, location: ZonedLocation, now
   const { plannedLocation, lastFiredDate } = alarm;
   if (!plannedLocation || !lastFiredDate) return alarm;
 
-  const shiftMin =
-    getUtcOffsetMinutes(plannedLocation.timeZoneId, now) -
-    getUtcOffsetMinutes(location.timeZoneId, now);
+  const shiftMin = getZoneDifferenceMinutes(plannedLocation.timeZoneId, location.timeZoneId, now);
   return shiftMin < DATE_LINE_SHIFT_MIN
     ? alarm
     : { ...alarm, lastFiredDate: addDays(lastFiredDate, -1) };

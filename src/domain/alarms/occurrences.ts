@@ -71,6 +71,13 @@ export function* iterateOccurrences(
   }
 }
 
+export function findNextOccurrence(
+  rule: AlarmRule,
+  query: OccurrenceQuery,
+): DayOccurrence | undefined {
+  return iterateOccurrences(rule, query).next().value;
+}
+
 export function computeOccurrences(
   rule: AlarmRule,
   { occurrenceCount, ...query }: OccurrenceQuery & { occurrenceCount: number },

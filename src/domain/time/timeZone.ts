@@ -46,6 +46,15 @@ export function getUtcOffsetMinutes(timeZoneId: string, instant: Date): number {
     : readOffsetMinutes(timeZoneId, instant);
 }
 
+/** Positive when the clock in `timeZoneId` is ahead of the one in `referenceZoneId`. */
+export function getZoneDifferenceMinutes(
+  timeZoneId: string,
+  referenceZoneId: string,
+  instant: Date,
+): number {
+  return getUtcOffsetMinutes(timeZoneId, instant) - getUtcOffsetMinutes(referenceZoneId, instant);
+}
+
 export function isTimeZoneSupported(timeZoneId: string): boolean {
   return !Number.isNaN(getOffsetSampler(timeZoneId)(0));
 }

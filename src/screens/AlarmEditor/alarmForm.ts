@@ -4,7 +4,7 @@ import { z } from 'zod';
 import {
   ALARM_MODES,
   type AlarmDraft,
-  computeOccurrences,
+  findNextOccurrence,
   EVERY_DAY,
   MAX_ALARM_LABEL_LENGTH,
   type OccurrenceQuery,
@@ -85,10 +85,7 @@ function hasTargetDatePassed(draft: AlarmDraft, query: OccurrenceQuery): boolean
   const { repeatDays, targetDate } = draft;
   if (repeatDays !== ONCE || !targetDate) return false;
 
-  const [next] = computeOccurrences(
-    { ...draft, lastFiredDate: null },
-    { ...query, occurrenceCount: 1 },
-  );
+  const next = findNextOccurrence({ ...draft, lastFiredDate: null }, query);
   // A `targetDate` without the event yields a later occurrence, even when it is in the past.
   const isPastDate = targetDate < getLocalDate(query.location.timeZoneId, query.now);
   return !next || (isPastDate && next.date !== targetDate);

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { AppText, Button, Card, ElevationChart } from '@/components';
-import { findCurrentGoldenWindow } from '@/domain/solar';
 import { isSelectableDate, type LocalDate } from '@/domain/time';
 import type { SelectionProps } from '@/hooks';
-import { formatNoGoldenReason, formatUpcomingDate, getDisplayedDate, translate } from '@/locales';
+import {
+  formatNoGoldenReason,
+  formatUpcomingDate,
+  findGoldenReturnDate,
+  translate,
+} from '@/locales';
 
 interface NoGoldenCardProps extends SelectionProps {
   onSelect: (date: LocalDate) => void;
@@ -12,10 +16,7 @@ interface NoGoldenCardProps extends SelectionProps {
 
 export function NoGoldenCard({ selection, onSelect }: NoGoldenCardProps): ReactElement {
   const { place, day } = selection;
-  const returnDate = getDisplayedDate(
-    place.timeZoneId,
-    findCurrentGoldenWindow(place, day.end).start,
-  );
+  const returnDate = findGoldenReturnDate(place, day);
 
   return (
     <Card>

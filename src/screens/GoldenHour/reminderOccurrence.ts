@@ -1,6 +1,6 @@
 import {
   type AlarmRule,
-  computeOccurrences,
+  findNextOccurrence,
   type Occurrence,
   type OccurrenceQuery,
   ONCE,
@@ -15,7 +15,7 @@ export function findReminderOccurrence(
 ): Occurrence | undefined {
   function findOccurrence(targetDate: LocalDate | null): Occurrence | undefined {
     const rule = { eventType, offsetMin, repeatDays: ONCE, targetDate, lastFiredDate: null };
-    return computeOccurrences(rule, { ...query, occurrenceCount: 1 }).at(0);
+    return findNextOccurrence(rule, query);
   }
 
   return findOccurrence(date) ?? findOccurrence(null);

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { type SwipeAction, SwipeRow } from '@/components';
 import type { Place } from '@/domain/places';
-import { getLocalDate, getUtcOffsetMinutes } from '@/domain/time';
+import { getLocalDate, getZoneDifferenceMinutes } from '@/domain/time';
 import { useActions, useAppState, useLightPhase } from '@/hooks';
 import { formatDate, formatDuration, joinDetails, translate } from '@/locales';
 import { type AppState, selectDefaultPlace } from '@/store';
@@ -11,8 +11,7 @@ import { PlaceCard } from './PlaceCard';
 
 /** "Friday, 10 h ahead", or null in the device's own time. */
 function formatZoneDifference({ deviceZoneId, now }: AppState, timeZoneId: string): string | null {
-  const differenceMin =
-    getUtcOffsetMinutes(timeZoneId, now) - getUtcOffsetMinutes(deviceZoneId, now);
+  const differenceMin = getZoneDifferenceMinutes(timeZoneId, deviceZoneId, now);
   if (differenceMin === 0) return null;
 
   const duration = formatDuration(Math.abs(differenceMin));
