@@ -75,7 +75,7 @@ export function TextField({
   );
 }
 
-interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'editable' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'editable'> {
   value: string;
   onChangeText: (text: string) => void;
 }

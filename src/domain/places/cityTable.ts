@@ -27,7 +27,6 @@ export interface CityTable {
 }
 
 export interface City extends ZonedLocation {
-  rowIndex: number;
   name: string;
   region: string;
   country: string;
@@ -41,7 +40,6 @@ export function loadCityTable(): CityTable {
 export function getCity(table: CityTable, rowIndex: number): City {
   const region = table.regions[table.regionIndexes[rowIndex]];
   return {
-    rowIndex,
     name: table.names[rowIndex],
     region: region.name,
     country: region.country,

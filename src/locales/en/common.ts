@@ -10,7 +10,6 @@ export const common = {
   horizon: 'Horizon',
   changePlace: 'Change place, %{place}',
   saving: 'Saving…',
-  openSettings: 'Open Settings',
   clearSearch: 'Clear search',
   currentLocation: 'Current location',
   near: 'Near %{city}',

@@ -30,7 +30,6 @@ const YearPlot = memo(function YearPlot({
       height={PLOT_HEIGHT}
       viewBox={`0 0 ${dayCount} ${MINUTES_PER_DAY}`}
       preserveAspectRatio="none"
-      testID="year-plot"
     >
       <Rect width={dayCount} height={MINUTES_PER_DAY} fill={PHASE_COLORS.night} />
       {LIGHT_PHASES.map((phase) => (

@@ -83,7 +83,7 @@ export const GoldenHourCard = memo(function GoldenHourCard({
   const navigation = useNavigation();
 
   return (
-    <Card isAccented testID="golden-hour-card" style={styles.card}>
+    <Card isAccented style={styles.card}>
       <Touchable onPress={() => navigation.navigate('GoldenHour', {})}>
         <Row gap="md">
           <EventBadge eventType="goldenEveningStart" />
