@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { clamp } from '@/domain/math';
 import { createStyleHook, RADII, TOUCH_SIZE, useTheme } from '@/theme';
 
-const THUMB_SIZE = 26;
+export const SLIDER_THUMB_SIZE = 26;
 const TRACK_HEIGHT = 6;
 const ACCESSIBILITY_STEP_COUNT = 72;
 
@@ -37,7 +37,7 @@ export function AppSlider({
   const toPercent = (length: number): `${number}%` => `${(100 * length) / (max - min)}%`;
 
   return (
-    // The native slider is not adjustable with VoiceOver, so this view stands in for it.
+    // VoiceOver cannot adjust the native slider, so this view is the accessibility element.
     <View
       accessible
       accessibilityRole="adjustable"
@@ -65,7 +65,7 @@ export function AppSlider({
         maximumValue={max + shift}
         step={step}
         tapToSeek
-        thumbSize={THUMB_SIZE}
+        thumbSize={SLIDER_THUMB_SIZE}
         thumbTintColor={colors.primary}
         minimumTrackTintColor="transparent"
         maximumTrackTintColor="transparent"
@@ -80,8 +80,8 @@ const useStyles = createStyleHook((colors) => ({
   track: {
     position: 'absolute',
     top: (TOUCH_SIZE - TRACK_HEIGHT) / 2,
-    left: THUMB_SIZE / 2,
-    right: THUMB_SIZE / 2,
+    left: SLIDER_THUMB_SIZE / 2,
+    right: SLIDER_THUMB_SIZE / 2,
     borderRadius: RADII.pill,
     backgroundColor: colors.track,
   },

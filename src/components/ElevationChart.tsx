@@ -15,13 +15,14 @@ import { type SelectionProps, useCardContentWidth } from '@/hooks';
 import { formatHour, translate } from '@/locales';
 import { createStyleHook, PHASE_COLORS, useTheme } from '@/theme';
 
+import { SLIDER_THUMB_SIZE } from './AppSlider';
 import { ChartLabel } from './ChartLabel';
 import { SunMarker } from './SunMarker';
 
 const PLOT_HEIGHT = 136;
 const AXIS_HEIGHT = 20;
-/** Half a slider thumb, so that a slider below the chart lines up with it. */
-const INSET = 13;
+/** Aligns the plot with the track of a slider below the chart. */
+const INSET = SLIDER_THUMB_SIZE / 2;
 const SAMPLE_INTERVAL_MIN = 15;
 const MIN_RANGE_DEG = 6;
 const LABEL_MARGIN = 18;

@@ -15,7 +15,7 @@ interface MessageCardProps extends PropsWithChildren {
   message: string;
 }
 
-/** Stands in for an empty list. `children` are its buttons. */
+/** The empty state of a list. `children` are its buttons. */
 export function MessageCard({ icon, title, message, children }: MessageCardProps): ReactElement {
   return (
     <Card>

@@ -72,7 +72,7 @@ export function MonthGrid({ monthStart, date, today, onSelect }: MonthGridProps)
 }
 
 const styles = StyleSheet.create({
-  // Room for six weeks keeps the month arrows in place.
+  // A height of six rows prevents a layout shift between months.
   calendar: { minHeight: WEEKDAY_ROW_HEIGHT + 6 * TOUCH_SIZE, paddingLeft: 0, paddingRight: 0 },
   weekdays: { height: WEEKDAY_ROW_HEIGHT },
   weekday: { flex: 1 },

@@ -36,7 +36,7 @@ function NextFireTime({ fireAt, timeZoneId }: { fireAt: Date; timeZoneId: string
   );
 }
 
-/** Says which position stands in when an alarm cannot follow the user. */
+/** Names the fallback location of an alarm that cannot follow the user. */
 function FallbackNote({
   alarm,
   location,
