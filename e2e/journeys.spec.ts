@@ -8,9 +8,7 @@ function listPending(page) {
   return page.evaluate(() => preview.services.scheduler.listPending());
 }
 
-test('a newcomer allows location and sets a golden-hour reminder with two more taps', async ({
-  page,
-}) => {
+test('sets a golden-hour reminder in three taps on first launch', async ({ page }) => {
   await page.goto('/');
 
   await tapControl(page, 'Allow location');

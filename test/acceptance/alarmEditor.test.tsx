@@ -85,14 +85,25 @@ it('replaces an edited alarm', async () => {
   expect(screen.getByTestId('alarm-card')).toHaveTextContent(/10 min before sunset.*18:54/);
 });
 
-it('warns about the battery and requests background location for "Follow my location"', async () => {
-  const { location } = await launchEditor();
+describe('"Follow my location"', () => {
+  async function chooseFollowOption() {
+    const app = await launchEditor();
+    await tapControl(/^Place$/);
+    await chooseOption('Follow my location');
+    return app;
+  }
 
-  await tapControl(/^Place$/);
-  await chooseOption('Follow my location');
+  it('warns about the battery', async () => {
+    await chooseFollowOption();
 
-  expect(screen.getByText('Uses more battery')).toBeOnTheScreen();
-  expect(location.background).toBe('granted');
+    expect(screen.getByText('Uses more battery')).toBeOnTheScreen();
+  });
+
+  it('requests background location', async () => {
+    const { location } = await chooseFollowOption();
+
+    expect(location.background).toBe('granted');
+  });
 });
 
 it('uses a place that is added from the editor', async () => {

@@ -77,12 +77,19 @@ describe('deleting a place that an alarm uses', () => {
     expect(scheduler.listPending()).toEqual([]);
   });
 
-  it('moves the default to another place and the selection to the current location', async () => {
+  it('moves the default to another place', async () => {
     await startDelete();
 
     await tapControl('Delete place and alarm');
 
     expect(screen.getByRole('button', { name: 'Sydney' })).toHaveTextContent(/Default place/);
+  });
+
+  it('moves the selection to the current location', async () => {
+    await startDelete();
+
+    await tapControl('Delete place and alarm');
+
     expect(screen.getByRole('button', { name: 'Current location' })).toBeSelected();
   });
 });

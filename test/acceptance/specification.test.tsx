@@ -122,13 +122,22 @@ describe('7. an alarm that follows the user', () => {
     return app;
   }
 
-  it('runs background location and is recomputed after a move of 300 km west', async () => {
-    const { actions, clock, location } = await saveFollowingAlarm();
-
-    void actions.handleBackgroundPosition(createFix(GRANVILLE, clock.now));
+  async function saveAlarmAndMoveWest() {
+    const app = await saveFollowingAlarm();
+    void app.actions.handleBackgroundPosition(createFix(GRANVILLE, app.clock.now));
     await runTimers();
+    return app;
+  }
+
+  it('is recomputed after a move of 300 km west', async () => {
+    await saveAlarmAndMoveWest();
 
     expect(screen.getByTestId('alarm-card')).toHaveTextContent(/Follows me.*19:20/);
+  });
+
+  it('keeps background location running after a move', async () => {
+    const { location } = await saveAlarmAndMoveWest();
+
     expect(location.isUpdatingInBackground).toBe(true);
   });
 

@@ -1,6 +1,6 @@
 import type { Clock } from '@/services';
 
-/** Stands still until `now` is assigned. */
+/** Returns a constant time until `now` is assigned. */
 export class FakeClock implements Clock {
   constructor(
     public now: Date,

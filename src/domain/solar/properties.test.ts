@@ -16,6 +16,7 @@ import {
 import {
   anyDate,
   anyInstant,
+  anyZoneId,
   createLocations,
   PROPERTY_OPTIONS,
 } from '../../../test/fixtures/arbitraries';
@@ -83,8 +84,6 @@ it('starts each solar day at the end of the previous one', () => {
 });
 
 it('returns the first solar day whose noon is on or after the date, in any zone', () => {
-  const anyZoneId = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
-
   fc.assert(
     fc.property(anyLocation, anyZoneId, anyDate, (position, timeZoneId, date) => {
       const location = { ...position, timeZoneId };

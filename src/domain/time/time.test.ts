@@ -9,7 +9,7 @@ import {
   isTimeZoneSupported,
   listQuarterHours,
 } from '.';
-import { anyInstant, PROPERTY_OPTIONS } from '../../../test/fixtures/arbitraries';
+import { anyInstant, anyZoneId, PROPERTY_OPTIONS } from '../../../test/fixtures/arbitraries';
 
 it.each([
   ['Europe/Paris', '2025-03-30T00:59:59Z', 60],
@@ -26,8 +26,6 @@ it.each([
 });
 
 it('returns the same offset from its cache as from a direct lookup', () => {
-  const anyZoneId = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
-
   fc.assert(
     fc.property(anyZoneId, anyInstant, (timeZoneId, instant) => {
       expect(getUtcOffsetMinutes(timeZoneId, instant)).toBe(tzOffset(timeZoneId, instant));

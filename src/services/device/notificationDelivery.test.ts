@@ -29,11 +29,21 @@ it('shows and sounds notifications in the foreground', async () => {
   });
 });
 
-it('emits the tap that launched the app, and clears it', () => {
+it('emits the tap that launched the app', () => {
   const target = { placeId: 'paris', date: '2025-03-20' };
   Notifications.getLastNotificationResponse.mockReturnValueOnce(createResponse(target));
 
   expect(collectTargets()).toEqual([target]);
+});
+
+it('clears the tap that launched the app', () => {
+  Notifications.clearLastNotificationResponse.mockClear();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    createResponse({ placeId: 'paris', date: '2025-03-20' }),
+  );
+
+  collectTargets();
+
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
 
